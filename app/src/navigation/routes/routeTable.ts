@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+/** Who may open a screen: `teaching` is every active member, `owner` is owners alone. */
+export type Access = 'signedOut' | 'noInstitute' | 'teaching' | 'owner';
+
+export interface RouteEntry {
+  screen: ComponentType;
+  /** The web address under /app/, with `:name` for each required parameter. */
+  path: string;
+  access: Access;
+  tab?: true;
+}
+
+/** Parameters are strings, so that every screen survives a reload on the web. */
+export type RouteTable<Params> = Partial<Record<keyof Params, RouteEntry>>;
