@@ -1,0 +1,5 @@
+import type { Services } from '../types';
+
+export type GoogleClientIds = { webClientId?: string; iosClientId?: string };
+
+export type IdentityProvider = Pick<Services, 'SignIn' | 'forgetSignIn'>;
