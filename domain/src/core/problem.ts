@@ -1,0 +1,24 @@
+import type { ProblemCode } from '../problems';
+import type { Language } from './format';
+
+/** Why something was refused. `values` fill the `{{placeholders}}` of the code's text. */
+export interface Problem {
+  code: ProblemCode;
+  field?: string;
+  values?: Record<string, string | number>;
+}
+
+export type ProblemTexts = Record<string, Record<Language, string>>;
+
+export class Refusal extends Error {
+  readonly problem: Problem;
+
+  constructor(problem: Problem) {
+    super(problem.code);
+    this.problem = problem;
+  }
+}
+
+export function refuse(code: ProblemCode, field?: string, values?: Problem['values']): never {
+  throw new Refusal({ code, ...(field && { field }), ...(values && { values }) });
+}

@@ -1,0 +1,58 @@
+import { sortBy } from 'es-toolkit';
+import {
+  NO_MONEY,
+  read,
+  subtractMoney,
+  sumMoney,
+  type Book,
+  type Context,
+  type Day,
+  type Draft,
+  type Id,
+  type Money,
+  type Month,
+  type Reader,
+} from '../core';
+import { withdrawAbout } from '../messages/queueing';
+import type { Due } from './rows';
+
+/** How long a late joiner, or a newly entered balance, has before it counts as due. */
+export const GRACE_DAYS = 7;
+
+export const dueDateOf = (month: Month): Day => `${month}-10`;
+
+export const isOpen = ({ status }: Due): boolean => status === 'pending' || status === 'partial';
+export const isOverdue = (due: Due, today: Day): boolean => isOpen(due) && due.payBy < today;
+export const expectedOf = (due: Due): Money => (due.status === 'waived' ? NO_MONEY : due.amount);
+export const remainingOf = (due: Due): Money =>
+  isOpen(due) ? subtractMoney(due.amount, due.paid) : NO_MONEY;
+
+/** In the order in which a payment clears them. */
+export const openDuesOf = (source: Book | Reader, studentId: Id): Due[] =>
+  sortBy(read(source).where('dues', 'studentId', studentId).filter(isOpen), ['dueDate', 'createdAt', 'id']);
+
+export const outstandingOf = (source: Book | Reader, studentId: Id): Money =>
+  sumMoney(openDuesOf(source, studentId).map(remainingOf));
+
+export type NewDue = Pick<
+  Due,
+  'id' | 'studentId' | 'enrolmentId' | 'kind' | 'label' | 'month' | 'amount' | 'dueDate' | 'payBy'
+>;
+
+export const issueDue = (draft: Draft, due: NewDue, { actor, at }: Context): Due =>
+  draft.put('dues', {
+    ...due,
+    paid: NO_MONEY,
+    status: 'pending',
+    reductions: [],
+    createdBy: actor.memberId,
+    createdAt: at,
+  });
+
+/** Stores a due with the status that its figures give. One that is settled is no longer chased. */
+export function restateDue(draft: Draft, due: Due): Due {
+  const progress = due.paid === due.amount ? 'paid' : due.paid === NO_MONEY ? 'pending' : 'partial';
+  const restated = draft.put('dues', { ...due, status: due.status === 'waived' ? 'waived' : progress });
+  if (!isOpen(restated)) withdrawAbout(draft, due.id);
+  return restated;
+}

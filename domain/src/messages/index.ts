@@ -1,0 +1,5 @@
+export * from './alerts';
+export * from './queueing';
+export * from './rows';
+
+export const messageCommands = {};

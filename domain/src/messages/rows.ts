@@ -1,0 +1,86 @@
+import type { Mark } from '../classes/rows';
+import type { Day, Id, Instant } from '../core';
+
+export const MESSAGE_KINDS = [
+  'absence_alert',
+  'fee_reminder',
+  'receipt',
+  'notice',
+  'homework',
+  'report',
+] as const;
+export type MessageKind = (typeof MESSAGE_KINDS)[number];
+
+/** Which template a message is written from. A `custom` one carries its own text. */
+export const WORDINGS = [
+  'absent',
+  'late',
+  'correction',
+  'reminder',
+  'receipt',
+  'notice',
+  'homework',
+  'result',
+  'custom',
+] as const;
+export type Wording = (typeof WORDINGS)[number];
+
+export const CHANNELS = ['whatsapp', 'email'] as const;
+export const RECIPIENTS = ['parent', 'student'] as const;
+
+export const WAITING_STATUSES = ['queued', 'failed'] as const;
+export const GONE_STATUSES = ['opened', 'sent'] as const;
+/** `withdrawn` stopped being true, and `discarded` was dropped by a person. */
+export const MESSAGE_STATUSES = [...WAITING_STATUSES, ...GONE_STATUSES, 'withdrawn', 'discarded'] as const;
+
+export interface Message {
+  id: Id;
+  studentId: Id;
+  /** The batch whose tutors may see it. Null is for owners alone. */
+  batchId: Id | null;
+  kind: MessageKind;
+  wording: Wording;
+  /** The session, due, payment, post or test that it tells of. For a custom text, its command. */
+  sourceId: Id;
+  /** Counts up each time the same recipient is told again about the same source. */
+  revision: number;
+  /** The class's day on an alert, and otherwise the day it was queued. */
+  date: Day;
+  /** What an alert says. */
+  mark: Mark | null;
+  channel: (typeof CHANNELS)[number];
+  recipient: (typeof RECIPIENTS)[number];
+  to: string;
+  /** What a person typed, on a custom message. */
+  typed: string | null;
+  /** The text as it went. Null while it waits, when it is written afresh from its source. */
+  body: string | null;
+  status: (typeof MESSAGE_STATUSES)[number];
+  attempts: number;
+  /** Why the last email attempt failed. */
+  error: string | null;
+  /** An email is not attempted before this. */
+  sendAfter: Instant;
+  createdAt: Instant;
+  handledBy: Id | null;
+  handledAt: Instant | null;
+}
+
+export const POST_TYPES = ['notice', 'homework'] as const;
+
+export interface Post {
+  id: Id;
+  type: (typeof POST_TYPES)[number];
+  batchIds: Id[];
+  title: string;
+  body: string;
+  dueDate: Day | null;
+  createdBy: Id | null;
+  createdAt: Instant;
+}
+
+export interface Template {
+  id: Exclude<Wording, 'custom'>;
+  /** Null is the default text in the institute's language. */
+  text: string | null;
+}

@@ -1,0 +1,112 @@
+import { among, type Field, type Id, type Selection, type TableName } from '../core';
+import type { MessageKind } from '../messages/rows';
+
+const TEACHING_KINDS: MessageKind[] = ['absence_alert', 'notice', 'homework', 'report'];
+
+/** The only rows that a tutor is ever sent. */
+export function tutorRows(memberId: Id): Selection {
+  const theirs = among('batches');
+  return {
+    institutes: [{}],
+    batches: [{ tutorIds: [memberId] }],
+    members: [
+      { id: [memberId] },
+      { id: among('batches', 'tutorIds') },
+      { role: ['owner'], status: ['active'] },
+    ],
+    holidays: [{ batchId: [null] }, { batchId: theirs }],
+    enrolments: [{ batchId: theirs }],
+    students: [{ id: among('enrolments', 'studentId') }],
+    sessions: [{ batchId: theirs }],
+    tallies: [{ id: theirs }],
+    tests: [{ batchId: theirs }],
+    posts: [{ batchIds: theirs }],
+    templates: [{ id: ['absent', 'late', 'correction', 'notice', 'homework', 'result'] }],
+    messages: [{ batchId: theirs, kind: TEACHING_KINDS }],
+  };
+}
+
+/** The only fields of those rows. A new field stays with owners until it is listed here. */
+export const TUTOR_FIELDS: { [Name in TableName]?: Field<Name>[] } = {
+  institutes: [
+    'id',
+    'name',
+    'city',
+    'currency',
+    'address',
+    'phone',
+    'language',
+    'alertAbsent',
+    'alertLate',
+    'messageStudents',
+    'createdAt',
+  ],
+  members: ['id', 'email', 'name', 'role', 'status'],
+  batches: [
+    'id',
+    'name',
+    'subject',
+    'weekdays',
+    'startTime',
+    'endTime',
+    'timetableFrom',
+    'earlierTimetables',
+    'tutorIds',
+    'archived',
+  ],
+  holidays: ['id', 'batchId', 'date', 'endDate', 'reason'],
+  enrolments: ['id', 'studentId', 'batchId', 'startDate', 'endDate'],
+  students: [
+    'id',
+    'name',
+    'phone',
+    'parentName',
+    'parentPhone',
+    'parentEmail',
+    'channel',
+    'joinDate',
+    'archived',
+  ],
+  sessions: [
+    'id',
+    'batchId',
+    'date',
+    'startTime',
+    'endTime',
+    'extra',
+    'status',
+    'cancelledBy',
+    'marks',
+    'updatedAt',
+    'present',
+    'absent',
+    'late',
+  ],
+  tallies: ['id', 'counts'],
+  tests: ['id', 'batchId', 'title', 'date', 'maxMarks', 'scores'],
+  posts: ['id', 'type', 'batchIds', 'title', 'body', 'dueDate', 'createdBy', 'createdAt'],
+  templates: ['id', 'text'],
+  messages: [
+    'id',
+    'studentId',
+    'batchId',
+    'kind',
+    'wording',
+    'sourceId',
+    'revision',
+    'date',
+    'mark',
+    'channel',
+    'recipient',
+    'to',
+    'typed',
+    'body',
+    'status',
+    'attempts',
+    'error',
+    'sendAfter',
+    'createdAt',
+    'handledBy',
+    'handledAt',
+  ],
+};

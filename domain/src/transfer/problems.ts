@@ -1,0 +1,3 @@
+import type { ProblemTexts } from '../core';
+
+export const transferProblems = {} satisfies ProblemTexts;
