@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDialog } from '../DialogProvider';
+
+/**
+ * Asks before a changed screen is left. Given `form.formState`, it lets the submit handler leave freely.
+ * Given a boolean, call the function that it returns just before leaving after a save.
+ */
+export function useLeaveGuard(state: boolean | { isDirty: boolean; isSubmitting: boolean }) {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+  const { isDirty, isSubmitting } = typeof state === 'boolean' ? { isDirty: state, isSubmitting: false } : state;
+
+  const ask = () =>
+    dialog.confirm({
+      title: t('leave.title'),
+      message: t('leave.message'),
+      tone: 'danger',
+      confirmLabel: t('leave.discard'),
+      cancelLabel: t('leave.stay'),
+    });
+  usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
+    if (allowed.current || (await ask())) navigation.dispatch(data.action);
+  });
+
+  return useCallback(() => {
+    allowed.current = true;
+  }, []);
+}

@@ -1,0 +1,18 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import type { NamedRoute } from './allRoutes';
+
+const pathsOf = (routes: NamedRoute[]) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+/** Gives every screen an address under /app/. A deep link opens above the tabs, so it has a way back. */
+export function linkingFor(tabs: NamedRoute[], inner: NamedRoute[]): LinkingOptions<ParamListBase> {
+  const screens = pathsOf(inner);
+  return {
+    enabled: Platform.OS === 'web',
+    prefixes: [],
+    config:
+      tabs.length > 0
+        ? { path: 'app', initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...screens } }
+        : { path: 'app', screens },
+  };
+}
