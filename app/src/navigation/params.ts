@@ -13,9 +13,7 @@ export type RouteName = keyof RouteParams;
 export type StackParams = RouteParams & { Tabs: NavigatorScreenParams<ParamListBase> | undefined };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from here.
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackParams {}
   }
 }

@@ -38,8 +38,6 @@ export const common = {
     label: 'Period',
     from: 'From',
     to: 'To',
-    custom: 'Other dates',
-    backwards: 'The end cannot be before the start.',
     today: 'Today',
     yesterday: 'Yesterday',
     last7Days: 'Last 7 days',

@@ -40,8 +40,6 @@ export const common: typeof en = {
     label: 'अवधि',
     from: 'कब से',
     to: 'कब तक',
-    custom: 'दूसरी तारीख़ें',
-    backwards: 'आख़िरी तारीख़ शुरुआत से पहले नहीं हो सकती।',
     today: 'आज',
     yesterday: 'बीता कल',
     last7Days: 'पिछले 7 दिन',

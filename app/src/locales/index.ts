@@ -1,0 +1,4 @@
+export type { Language } from '@takhti/domain';
+export { i18n, setLanguage } from './i18n';
+export { useFormat, type Format } from './useFormat';
+export { useProblemText } from './useProblemText';
