@@ -19,8 +19,15 @@ export function Avatar({ name, size = 46, tone }: { name: string; size?: number;
     ? tones[tone].solid
     : avatars[sumBy([...name], (letter) => letter.charCodeAt(0)) % avatars.length];
   return (
-    <View aria-hidden style={[styles.square, { width: size, height: size, borderRadius: size * 0.33, backgroundColor }]}>
-      <Text variant={size >= 56 ? 'title' : size >= 40 ? 'subheading' : 'label'} color="onSolid" allowFontScaling={false}>
+    <View
+      aria-hidden
+      style={[styles.square, { width: size, height: size, borderRadius: size * 0.33, backgroundColor }]}
+    >
+      <Text
+        variant={size >= 56 ? 'title' : size >= 40 ? 'subheading' : 'label'}
+        color="onSolid"
+        allowFontScaling={false}
+      >
         {initials(name)}
       </Text>
     </View>

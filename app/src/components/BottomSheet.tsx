@@ -38,7 +38,9 @@ export function BottomSheet(props: BottomSheetProps) {
   if (!visible) return null;
   return (
     <Overlay label={title} place={centred ? 'centre' : 'bottom'} onClose={onClose}>
-      <View style={[styles.sheet, centred ? styles.centred : { paddingBottom: bottom }, !scroll && styles.tall]}>
+      <View
+        style={[styles.sheet, centred ? styles.centred : { paddingBottom: bottom }, !scroll && styles.tall]}
+      >
         {!centred && <View style={styles.handle} />}
         <Row style={styles.head}>
           <Stack gap={0} grow>
@@ -53,7 +55,10 @@ export function BottomSheet(props: BottomSheetProps) {
           <FocusChain>
             {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[INSETS, styles.content]}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[INSETS, styles.content]}
+              >
                 {children}
               </ScrollView>
             ) : (
@@ -79,7 +84,14 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   },
   centred: { maxWidth: 520, paddingTop: space.sm, borderRadius: radius.hero },
   tall: { height: '85%' },
-  handle: { alignSelf: 'center', width: 40, height: 4, marginTop: space.sm, borderRadius: 2, backgroundColor: colors.outline },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: space.sm,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
   head: { paddingLeft: 20, paddingRight: space.sm, paddingVertical: space.sm },
   toolbar: { gap: space.sm, paddingHorizontal: 20, paddingBottom: space.sm },
   content: { gap: space.lg },

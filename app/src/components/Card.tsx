@@ -15,13 +15,26 @@ export interface CardProps extends ViewProps {
 }
 
 /** Children stand 12 apart. */
-export function Card({ stripe, stripeSide = 'left', tone, flush, onPress, style, children, ...rest }: CardProps) {
+export function Card({
+  stripe,
+  stripeSide = 'left',
+  tone,
+  flush,
+  onPress,
+  style,
+  children,
+  ...rest
+}: CardProps) {
   const styles = useStyles();
   const { tones } = useTheme();
   const Frame = onPress ? Touchable : View;
   const wash = tone && { backgroundColor: tones[tone].wash, borderColor: tones[tone].tint };
   return (
-    <Frame {...rest} {...(onPress && { onPress })} style={[styles.card, !flush && styles.padded, wash, style]}>
+    <Frame
+      {...rest}
+      {...(onPress && { onPress })}
+      style={[styles.card, !flush && styles.padded, wash, style]}
+    >
       {children}
       {stripe && <View style={[styles[stripeSide], { backgroundColor: tones[stripe].accent }]} />}
     </Frame>

@@ -24,12 +24,25 @@ interface ChipProps extends Pick<Option<unknown>, 'label' | 'icon' | 'count'> {
   'aria-label'?: string;
 }
 
-export function Chip({ label, icon, count, selected = false, role = 'button', opens, ...control }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  count,
+  selected = false,
+  role = 'button',
+  opens,
+  ...control
+}: ChipProps) {
   const styles = useStyles();
   const ink = selected ? 'primary' : 'body';
   const shownIcon = selected && role === 'checkbox' ? 'checkmark' : icon;
   return (
-    <Touchable {...control} role={role} aria-checked={role === 'button' ? undefined : selected} style={styles.target}>
+    <Touchable
+      {...control}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={styles.target}
+    >
       <View style={[styles.chip, selected && styles.selected]}>
         {shownIcon && <Icon name={shownIcon} size={16} color={ink} />}
         <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
@@ -49,7 +62,12 @@ interface ChipRowProps {
   wrap?: boolean;
 }
 
-export function ChipRow({ label, wrap, role = 'group', children }: ChipRowProps & { role?: 'group' | 'radiogroup'; children: ReactNode }) {
+export function ChipRow({
+  label,
+  wrap,
+  role = 'group',
+  children,
+}: ChipRowProps & { role?: 'group' | 'radiogroup'; children: ReactNode }) {
   const styles = useStyles();
   const row = (
     <View role={role} aria-label={label} style={[styles.row, wrap && styles.wrap]}>
@@ -58,7 +76,12 @@ export function ChipRow({ label, wrap, role = 'group', children }: ChipRowProps 
   );
   if (wrap) return row;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {row}
     </ScrollView>
   );
@@ -93,7 +116,14 @@ const useStyles = makeStyles(({ colors, tones, radius, space, touch }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
-  target: { minHeight: touch, minWidth: touch, maxWidth: 300, justifyContent: 'center', borderRadius: radius.lg, outlineOffset: -2 },
+  target: {
+    minHeight: touch,
+    minWidth: touch,
+    maxWidth: 300,
+    justifyContent: 'center',
+    borderRadius: radius.lg,
+    outlineOffset: -2,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

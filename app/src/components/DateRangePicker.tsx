@@ -14,7 +14,10 @@ export interface DayRange {
 }
 
 const monthsAgo = (today: Day, months: number) => addMonths(monthOf(today), -months);
-const sinceMonthsAgo = (today: Day, months: number) => ({ from: firstDayOf(monthsAgo(today, months)), to: today });
+const sinceMonthsAgo = (today: Day, months: number) => ({
+  from: firstDayOf(monthsAgo(today, months)),
+  to: today,
+});
 
 const PRESETS = {
   today: (today) => ({ from: today, to: today }),
@@ -43,13 +46,21 @@ interface DateRangePickerProps {
 
 const MONTH_PRESETS = ['thisMonth', 'lastMonth', 'last3Months', 'sinceApril'] as const;
 
-export function DateRangePicker({ value, onChange, today, presets = MONTH_PRESETS, error }: DateRangePickerProps) {
+export function DateRangePicker({
+  value,
+  onChange,
+  today,
+  presets = MONTH_PRESETS,
+  error,
+}: DateRangePickerProps) {
   const { t } = useTranslation();
   const problemText = useProblemText();
   // On the 1st, "Today" and "This month" are the same days, and the one that was tapped stays lit.
   const [tapped, setTapped] = useState<RangePreset>();
   const { from, to } = value;
-  const lit = [tapped, ...presets].find((preset) => preset && isEqual(presetRange(preset, today), { from, to }));
+  const lit = [tapped, ...presets].find(
+    (preset) => preset && isEqual(presetRange(preset, today), { from, to }),
+  );
   const problem = !from || !to ? 'dayInvalid' : to < from ? 'rangeBackwards' : error;
   return (
     <Stack gap="sm">

@@ -4,7 +4,15 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 /** A label on the left and its value on the right. */
-export function DetailRow({ label, value, color = 'heading' }: { label: string; value: string; color?: Ink }) {
+export function DetailRow({
+  label,
+  value,
+  color = 'heading',
+}: {
+  label: string;
+  value: string;
+  color?: Ink;
+}) {
   return (
     <Row gap="lg" align="flex-start">
       <Text color="muted" style={styles.label}>

@@ -26,7 +26,15 @@ export interface DialogProps extends DialogWords {
   onAnswer: (index?: number) => void;
 }
 
-export function Dialog({ title, message, tone = 'primary', icon, cancelLabel, buttons, onAnswer }: DialogProps) {
+export function Dialog({
+  title,
+  message,
+  tone = 'primary',
+  icon,
+  cancelLabel,
+  buttons,
+  onAnswer,
+}: DialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -42,10 +50,20 @@ export function Dialog({ title, message, tone = 'primary', icon, cancelLabel, bu
           </Stack>
           <Stack gap="sm">
             {buttons.map((button, index) => (
-              <Button key={button.label} variant={index ? 'secondary' : 'primary'} {...button} onPress={() => onAnswer(index)} />
+              <Button
+                key={button.label}
+                variant={index ? 'secondary' : 'primary'}
+                {...button}
+                onPress={() => onAnswer(index)}
+              />
             ))}
             {cancelLabel !== null && (
-              <Button label={cancelLabel ?? t('cancel')} variant="ghost" tone="neutral" onPress={() => onAnswer()} />
+              <Button
+                label={cancelLabel ?? t('cancel')}
+                variant="ghost"
+                tone="neutral"
+                onPress={() => onAnswer()}
+              />
             )}
           </Stack>
         </ScrollView>
@@ -55,6 +73,13 @@ export function Dialog({ title, message, tone = 'primary', icon, cancelLabel, bu
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
-  dialog: { width: '100%', maxWidth: 400, maxHeight: '88%', borderRadius: radius.hero, backgroundColor: colors.raised, ...shadow.modal },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '88%',
+    borderRadius: radius.hero,
+    backgroundColor: colors.raised,
+    ...shadow.modal,
+  },
   content: { gap: 20, padding: space.xl, paddingBottom: space.lg },
 }));

@@ -1,5 +1,14 @@
 import { noop } from 'es-toolkit';
-import { createContext, useCallback, useContext, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, type DialogButton, type DialogProps, type DialogWords } from './Dialog';
 
@@ -65,7 +74,10 @@ export function useDialog() {
         return (await ask({ ...words, buttons: [{ label: confirmLabel, variant }] })) === 0;
       },
       /** Resolves to the chosen value, or to undefined on cancelling. */
-      async choose<const Value>({ options, ...words }: DialogWords & { options: readonly (DialogButton & { value: Value })[] }) {
+      async choose<const Value>({
+        options,
+        ...words
+      }: DialogWords & { options: readonly (DialogButton & { value: Value })[] }) {
         const index = await ask({ ...words, buttons: options });
         return index === undefined ? undefined : options[index]?.value;
       },

@@ -18,7 +18,16 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone, action, secondaryAction, compact, children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+  compact,
+  children,
+}: EmptyStateProps) {
   const styles = useStyles();
   return (
     <Stack align="center" gap={compact ? 'md' : 'lg'} style={[styles.frame, !compact && styles.roomy]}>

@@ -32,7 +32,12 @@ export function Header({ title, subtitle, actions, brand, onBack }: HeaderProps)
         {onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
         {brand && !hasSidebar && <Logo size={44} />}
         <Stack gap={0} grow>
-          <Text role="heading" aria-level={1} variant={onBack || subtitle ? 'heading' : 'title'} numberOfLines={1}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={onBack || subtitle ? 'heading' : 'title'}
+            numberOfLines={1}
+          >
             {title}
           </Text>
           {!!subtitle && (

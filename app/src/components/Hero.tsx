@@ -8,7 +8,13 @@ export function Hero({ tone, style, children, ...rest }: ViewProps & { tone?: To
   const { brand, tones } = useTheme();
   const colors = tone ? ([tones[tone].solid, tones[tone].deep] as const) : brand.gradient;
   return (
-    <LinearGradient {...rest} colors={colors} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={[styles.hero, style]}>
+    <LinearGradient
+      {...rest}
+      colors={colors}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.hero, style]}
+    >
       <View style={styles.moon} />
       {children}
     </LinearGradient>
@@ -17,5 +23,13 @@ export function Hero({ tone, style, children, ...rest }: ViewProps & { tone?: To
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   hero: { gap: space.sm, padding: 20, borderRadius: radius.hero, overflow: 'hidden' },
-  moon: { position: 'absolute', top: -70, right: -50, width: 190, height: 190, borderRadius: 95, backgroundColor: colors.sheen },
+  moon: {
+    position: 'absolute',
+    top: -70,
+    right: -50,
+    width: 190,
+    height: 190,
+    borderRadius: 95,
+    backgroundColor: colors.sheen,
+  },
 }));

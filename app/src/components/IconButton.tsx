@@ -37,14 +37,24 @@ export function IconButton(props: IconButtonProps) {
       onPress={() => onPress()}
       style={[styles.button, surfaces[variant], disabled && styles.disabled]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={inkColor(theme, ink)} /> : <Icon name={icon} size={21} color={ink} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={inkColor(theme, ink)} />
+      ) : (
+        <Icon name={icon} size={21} color={ink} />
+      )}
       <Badge count={badge} style={styles.badge} />
     </Touchable>
   );
 }
 
 const useStyles = makeStyles((theme) => ({
-  button: { width: theme.touch, height: theme.touch, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
+  button: {
+    width: theme.touch,
+    height: theme.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 15,
+  },
   raised: raisedSurface(theme),
   solid: { borderBottomWidth: 3, borderColor: theme.colors.shade },
   disabled: { opacity: 0.4 },

@@ -45,7 +45,11 @@ export function Grid({ columns = 2, wideColumns = columns, gap = 'md', fill, chi
   const { wide, largeText } = useLayout();
   const half = useGap(gap) / 2;
   const count = wide ? wideColumns : Math.max(1, columns - Number(largeText));
-  const cell = { width: `${Math.floor(10000 / count) / 100}%`, padding: half, flexGrow: fill ? 1 : 0 } as const;
+  const cell = {
+    width: `${Math.floor(10000 / count) / 100}%`,
+    padding: half,
+    flexGrow: fill ? 1 : 0,
+  } as const;
   return (
     <View style={[styles.row, styles.wrap, { margin: -half }]}>
       {Children.toArray(children).map((child, index) => (

@@ -32,7 +32,8 @@ export interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, leading, trailing, actions, children, footer, muted, onPress, onLongPress } = props;
+  const { title, subtitle, leading, trailing, actions, children, footer, muted, onPress, onLongPress } =
+    props;
   const styles = useStyles();
   const Main = onPress ? Touchable : View;
   const content = (

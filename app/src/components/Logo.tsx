@@ -21,7 +21,14 @@ export function Logo({ size = 48 }: { size?: number }) {
           <Path d={BOARD} fill={brand.woodEdge} transform="translate(0 3)" />
           <Path d={BOARD} fill={brand.wood} />
           <Circle cx={50} cy={20.5} r={3} fill={brand.gradient[0]} />
-          <Path d={LETTER} fill="none" stroke={brand.ink} strokeWidth={5.5} strokeLinecap="round" strokeLinejoin="round" />
+          <Path
+            d={LETTER}
+            fill="none"
+            stroke={brand.ink}
+            strokeWidth={5.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
         </G>
       </Svg>
     </View>
@@ -34,7 +41,12 @@ export function Wordmark({ size = 40, color = 'heading' }: { size?: number; colo
   return (
     <Row gap={size / 4}>
       <Logo size={size} />
-      <Text variant="display" color={color} allowFontScaling={false} style={{ fontSize: size * 0.62, lineHeight: size }}>
+      <Text
+        variant="display"
+        color={color}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.62, lineHeight: size }}
+      >
         {t('appName')}
       </Text>
     </Row>

@@ -18,13 +18,27 @@ export function MonthPicker({ value, onChange, min, max }: MonthPickerProps) {
   const format = useFormat();
   return (
     <Card flush style={styles.bar}>
-      <IconButton icon="chevron-back" variant="plain" label={t('previousMonth')} disabled={!!min && value <= min} onPress={() => onChange(addMonths(value, -1))} />
+      <IconButton
+        icon="chevron-back"
+        variant="plain"
+        label={t('previousMonth')}
+        disabled={!!min && value <= min}
+        onPress={() => onChange(addMonths(value, -1))}
+      />
       <Text variant="subheading" align="center" aria-live="polite" grow>
         {format.month(value)}
       </Text>
-      <IconButton icon="chevron-forward" variant="plain" label={t('nextMonth')} disabled={!!max && value >= max} onPress={() => onChange(addMonths(value, 1))} />
+      <IconButton
+        icon="chevron-forward"
+        variant="plain"
+        label={t('nextMonth')}
+        disabled={!!max && value >= max}
+        onPress={() => onChange(addMonths(value, 1))}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row', alignItems: 'center', padding: 2, borderRadius: 18 } });
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', padding: 2, borderRadius: 18 },
+});

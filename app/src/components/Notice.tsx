@@ -28,7 +28,10 @@ export function Notice({ message, title, tone = 'info', icon, action, children }
   const styles = useStyles();
   const colors = useTheme().tones[tone];
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: colors.wash, borderColor: colors.tint }]}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors.wash, borderColor: colors.tint }]}
+    >
       <View style={styles.main}>
         <Icon name={icon ?? toneIcon(tone)} size={19} color={tone} />
         <Stack gap={2} grow>

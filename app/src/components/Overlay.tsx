@@ -15,8 +15,20 @@ export function Overlay({ label, place, onClose, children }: OverlayProps) {
   const styles = useStyles();
   const animation = useReducedMotion() ? 'none' : 'fade';
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} animationType={animation} onRequestClose={onClose}>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim]} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={animation}
+      onRequestClose={onClose}
+    >
+      <View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
       <AvoidKeyboard style={[styles.frame, styles[place]]}>{children}</AvoidKeyboard>
     </Modal>
   );

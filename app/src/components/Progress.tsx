@@ -15,20 +15,39 @@ interface ProgressProps {
 const percentOf = (value: number) => Math.round(clamp(value || 0, 0, 1) * 100);
 
 const spoken = (label: string, percent: number) =>
-  ({ role: 'progressbar', 'aria-label': label, 'aria-valuemin': 0, 'aria-valuemax': 100, 'aria-valuenow': percent }) as const;
+  ({
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': percent,
+  }) as const;
 
-export function ProgressBar({ value, label, tone = 'primary', height = 6 }: ProgressProps & { height?: number }) {
+export function ProgressBar({
+  value,
+  label,
+  tone = 'primary',
+  height = 6,
+}: ProgressProps & { height?: number }) {
   const { tones } = useTheme();
   const percent = percentOf(value);
   return (
     <View {...spoken(label, percent)} style={{ borderRadius: height, backgroundColor: tones.neutral.tint }}>
-      <View style={{ width: `${percent}%`, height, borderRadius: height, backgroundColor: tones[tone].accent }} />
+      <View
+        style={{ width: `${percent}%`, height, borderRadius: height, backgroundColor: tones[tone].accent }}
+      />
     </View>
   );
 }
 
 /** Its children, such as the percentage, sit in the middle. */
-export function Ring({ value, label, tone = 'primary', size = 96, children }: ProgressProps & { size?: number; children?: ReactNode }) {
+export function Ring({
+  value,
+  label,
+  tone = 'primary',
+  size = 96,
+  children,
+}: ProgressProps & { size?: number; children?: ReactNode }) {
   const { tones } = useTheme();
   const percent = percentOf(value);
   const centre = size / 2;

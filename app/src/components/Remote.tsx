@@ -28,11 +28,27 @@ export function Remote<Data>({ state, offlineMessage, compact, children }: Remot
   const shared = { compact, action: { label: t('retry'), icon: 'refresh', onPress: state.retry } } as const;
   if (state.status === 'offline') {
     const message = offlineMessage ?? t('remote.offlineMessage');
-    return <EmptyState {...shared} icon="cloud-offline-outline" tone="warning" title={t('remote.offline')} message={message} />;
+    return (
+      <EmptyState
+        {...shared}
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t('remote.offline')}
+        message={message}
+      />
+    );
   }
   if (state.status === 'error') {
     const message = state.problem ? problemText(state.problem) : t('remote.failedMessage');
-    return <EmptyState {...shared} icon="alert-circle-outline" tone="danger" title={t('remote.failed')} message={message} />;
+    return (
+      <EmptyState
+        {...shared}
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('remote.failed')}
+        message={message}
+      />
+    );
   }
   return state.data === undefined ? <Loading rows={compact ? 1 : 3} /> : children(state.data);
 }

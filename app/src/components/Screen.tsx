@@ -29,7 +29,17 @@ export interface ScreenProps extends HeaderProps {
 
 /** The frame of every screen. Back appears by itself, and children stand 16 apart. */
 export function Screen(props: ScreenProps) {
-  const { bare, scroll = true, width = 'normal', toolbar, footer, onRefresh, refreshing, children, ...header } = props;
+  const {
+    bare,
+    scroll = true,
+    width = 'normal',
+    toolbar,
+    footer,
+    onRefresh,
+    refreshing,
+    children,
+    ...header
+  } = props;
   const styles = useStyles();
   const { space } = useTheme();
   const safe = useSafeAreaInsets();
@@ -52,7 +62,13 @@ export function Screen(props: ScreenProps) {
   );
   const goBack = tabBarSpace === null && navigation?.canGoBack() ? () => navigation.goBack() : undefined;
   const pinned = !!footer && (
-    <View style={[styles.footer, !tabBarSpace && styles.footerSlab, { paddingHorizontal, paddingBottom: covered + space.md }]}>
+    <View
+      style={[
+        styles.footer,
+        !tabBarSpace && styles.footerSlab,
+        { paddingHorizontal, paddingBottom: covered + space.md },
+      ]}
+    >
       {footer}
     </View>
   );
@@ -70,7 +86,9 @@ export function Screen(props: ScreenProps) {
                 style={styles.fill}
                 contentContainerStyle={[styles.content, insets]}
                 keyboardShouldPersistTaps="handled"
-                refreshControl={onRefresh && <RefreshControl refreshing={!!refreshing} onRefresh={onRefresh} />}
+                refreshControl={
+                  onRefresh && <RefreshControl refreshing={!!refreshing} onRefresh={onRefresh} />
+                }
               >
                 {children}
               </FieldScrollView>

@@ -24,7 +24,13 @@ export function SearchBox({ value, onChange, placeholder }: SearchBoxProps) {
       enterKeyHint="search"
       trailing={
         !!value && (
-          <IconButton icon="close-circle" variant="plain" tone="neutral" label={t('clearSearch')} onPress={() => onChange('')} />
+          <IconButton
+            icon="close-circle"
+            variant="plain"
+            tone="neutral"
+            label={t('clearSearch')}
+            onPress={() => onChange('')}
+          />
         )
       }
     />

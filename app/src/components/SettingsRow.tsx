@@ -70,7 +70,12 @@ export function SwitchRow({ value, onChange, ...row }: ToggleProps) {
 export function CheckRow({ value, onChange, radio, ...row }: ToggleProps & { radio?: boolean }) {
   const styles = useStyles();
   return (
-    <LabelledRow {...row} role={radio ? 'radio' : 'checkbox'} aria-checked={value} onPress={() => onChange(!value)}>
+    <LabelledRow
+      {...row}
+      role={radio ? 'radio' : 'checkbox'}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
       <View style={[styles.box, radio && styles.round, value && styles.boxOn]}>
         {value && <Icon name="checkmark" size={18} color="onSolid" />}
       </View>

@@ -18,7 +18,9 @@ export function Skeleton({ width = '100%', height = 14 }: { width?: DimensionVal
     return () => pulse.stop();
   }, [opacity, still]);
   const borderRadius = Math.min(height / 2, 15);
-  return <Animated.View style={{ width, height, opacity, borderRadius, backgroundColor: tones.neutral.accent }} />;
+  return (
+    <Animated.View style={{ width, height, opacity, borderRadius, backgroundColor: tones.neutral.accent }} />
+  );
 }
 
 /** Grey rows that stand where a list will be. */

@@ -17,13 +17,24 @@ interface StatProps {
 }
 
 /** A figure on a solid colour. `compact` fits three across a phone. */
-export function StatTile({ label, value, icon, tone = 'info', caption, onPress, compact }: StatProps & { compact?: boolean }) {
+export function StatTile({
+  label,
+  value,
+  icon,
+  tone = 'info',
+  caption,
+  onPress,
+  compact,
+}: StatProps & { compact?: boolean }) {
   const styles = useStyles();
   const { tones } = useTheme();
   const Frame = onPress ? Touchable : View;
   const long = value.length > 8;
   return (
-    <Frame {...(onPress && { onPress })} style={[styles.tile, compact && styles.compact, { backgroundColor: tones[tone].deep }]}>
+    <Frame
+      {...(onPress && { onPress })}
+      style={[styles.tile, compact && styles.compact, { backgroundColor: tones[tone].deep }]}
+    >
       <View style={styles.moon} />
       {icon && (
         <Row justify="space-between" style={styles.top}>
@@ -36,7 +47,11 @@ export function StatTile({ label, value, icon, tone = 'info', caption, onPress, 
       <Text variant="capital" color="onSolidSoft">
         {label}
       </Text>
-      <Text variant={compact ? (long ? 'label' : 'subheading') : long ? 'title' : 'display'} weight="heavy" color="onSolid">
+      <Text
+        variant={compact ? (long ? 'label' : 'subheading') : long ? 'title' : 'display'}
+        weight="heavy"
+        color="onSolid"
+      >
         {value}
       </Text>
       {!!caption && (
@@ -76,8 +91,23 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     overflow: 'hidden',
   },
   compact: { paddingHorizontal: 10, paddingVertical: space.md, borderRadius: radius.lg },
-  moon: { position: 'absolute', top: -44, right: -36, width: 104, height: 104, borderRadius: 52, backgroundColor: colors.sheen },
+  moon: {
+    position: 'absolute',
+    top: -44,
+    right: -36,
+    width: 104,
+    height: 104,
+    borderRadius: 52,
+    backgroundColor: colors.sheen,
+  },
   top: { marginBottom: space.sm },
-  glass: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 11, backgroundColor: colors.glass },
+  glass: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 11,
+    backgroundColor: colors.glass,
+  },
   small: { flexGrow: 1, gap: 2, padding: 14 },
 }));

@@ -40,6 +40,7 @@ export function Text({ variant = 'body', color, weight, align, grow, struck, sty
   );
 }
 
-const sheetFor = (script: Script) => StyleSheet.create(mapValues(typeScale, (_, name) => typeStyle(name, script)));
+const sheetFor = (script: Script) =>
+  StyleSheet.create(mapValues(typeScale, (_, name) => typeStyle(name, script)));
 const variants = { latin: sheetFor('latin'), devanagari: sheetFor('devanagari') };
 const styles = StyleSheet.create({ grow: { flex: 1 }, struck: { textDecorationLine: 'line-through' } });

@@ -25,7 +25,12 @@ const showIn = (tone: Tone) => (title: string, details?: ToastDetails) => {
   AccessibilityInfo.announceForAccessibility(title);
 };
 
-const toast = { success: showIn('success'), info: showIn('info'), warning: showIn('warning'), error: showIn('danger') };
+const toast = {
+  success: showIn('success'),
+  info: showIn('info'),
+  warning: showIn('warning'),
+  error: showIn('danger'),
+};
 
 /** `toast.success('Saved', { action: { label: 'Undo', onPress } })` */
 export const useToast = () => toast;

@@ -19,7 +19,9 @@ test('Hindi fills the same placeholders as English', () => {
 });
 
 test('no sentence is left in English', () => {
-  const copied = Object.keys(english).filter((key) => hindi[key] === english[key] && /[a-z]+ [a-z]+ [a-z]+/.test(english[key]));
+  const copied = Object.keys(english).filter(
+    (key) => hindi[key] === english[key] && /[a-z]+ [a-z]+ [a-z]+/.test(english[key]),
+  );
   expect(copied).toEqual([]);
 });
 

@@ -1,4 +1,12 @@
-import { formatDay, formatMoney, formatMonth, formatTime, formatWeekday, clockTimeOf, dayOf } from '@takhti/domain';
+import {
+  formatDay,
+  formatMoney,
+  formatMonth,
+  formatTime,
+  formatWeekday,
+  clockTimeOf,
+  dayOf,
+} from '@takhti/domain';
 import type { Day, DayStyle, Instant, Language, Month, MonthStyle } from '@takhti/domain';
 import { memoize } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +21,8 @@ const formatFor = memoize((language: Language) => ({
   month: (month: Month, style?: MonthStyle) => formatMonth(month, language, style),
   weekday: (weekday: number) => formatWeekday(weekday, language),
   /** `7 Jan, 5:30 PM` */
-  instant: (instant: Instant) => `${formatDay(dayOf(instant), language, 'short')}, ${formatTime(clockTimeOf(instant))}`,
+  instant: (instant: Instant) =>
+    `${formatDay(dayOf(instant), language, 'short')}, ${formatTime(clockTimeOf(instant))}`,
 }));
 
 export type Format = ReturnType<typeof formatFor>;

@@ -4,7 +4,6 @@ import {
   StackActions,
   useNavigationContainerRef,
   type NavigationAction,
-  type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { partition } from 'es-toolkit';
@@ -15,6 +14,7 @@ import { useReducedMotion, useTheme } from '../theme';
 import { routesFor, type Viewer } from './allRoutes';
 import { linkingFor } from './linking';
 import { BadgesContext, OpenRoutesContext, type Badges } from './menu';
+import type { StackParams } from './params';
 import { Shell } from './Shell';
 import { Tabs } from './Tabs';
 
@@ -24,7 +24,11 @@ function useNavigationTheme() {
   const { dark, colors } = useTheme();
   return useMemo(() => {
     const { primary, card, border, page: background, heading: text } = colors;
-    return { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, primary, card, border, background, text } };
+    return {
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, primary, card, border, background, text },
+    };
   }, [dark, colors]);
 }
 
@@ -32,7 +36,7 @@ const Navigator = memo(function Navigator({ viewer }: { viewer: Viewer }) {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
   const still = useReducedMotion();
-  const container = useNavigationContainerRef<ParamListBase>();
+  const container = useNavigationContainerRef<StackParams>();
   const { routes, tabs, inner, linking } = useMemo(() => {
     const routes = routesFor(viewer);
     const [tabs, inner] = partition(routes, ({ tab }) => !!tab);
@@ -42,7 +46,8 @@ const Navigator = memo(function Navigator({ viewer }: { viewer: Viewer }) {
   // The stack does not know the tabs by name, so a request for one from an inner screen ends up here.
   const openTab = ({ payload }: NavigationAction) => {
     const { name, params } = (payload ?? {}) as { name?: string; params?: object };
-    if (tabs.some((tab) => tab.name === name)) container.dispatch(StackActions.popTo('Tabs', { screen: name, params }));
+    if (tabs.some((tab) => tab.name === name))
+      container.dispatch(StackActions.popTo('Tabs', { screen: name, params }));
     else if (name) console.error(`There is no screen named ${name} for ${viewer}`);
   };
 
@@ -59,7 +64,9 @@ const Navigator = memo(function Navigator({ viewer }: { viewer: Viewer }) {
           screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
           layout={({ state, children }) => <Shell state={state}>{children}</Shell>}
           screenLayout={({ navigation, children }) => (
-            <ErrorBoundary onLeave={tabs.length > 0 ? () => navigation.goBack() : undefined}>{children}</ErrorBoundary>
+            <ErrorBoundary onLeave={tabs.length > 0 ? () => navigation.goBack() : undefined}>
+              {children}
+            </ErrorBoundary>
           )}
         >
           {tabs.length > 0 && <Stack.Screen name="Tabs">{() => <Tabs routes={tabs} />}</Stack.Screen>}

@@ -12,7 +12,12 @@ export function QuickActions() {
       {useMenu()
         .filter(({ place }) => place === 'quick')
         .map(({ route, icon, tone, label, spoken, count }) => (
-          <Card key={route} aria-label={spoken} onPress={() => navigation.navigate(route)} style={styles.tile}>
+          <Card
+            key={route}
+            aria-label={spoken}
+            onPress={() => navigation.navigate(route)}
+            style={styles.tile}
+          >
             <IconSquare icon={icon} tone={tone} size={42} />
             <Text variant="label" color="heading" align="center">
               {label}
@@ -25,6 +30,12 @@ export function QuickActions() {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  tile: { flexGrow: 1, alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs, paddingVertical: 14 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: 14,
+  },
   badge: { position: 'absolute', top: space.sm, right: space.sm },
 }));

@@ -18,7 +18,14 @@ export function Shell({ state, children }: { state: NavigationState; children: R
 
   return (
     <View style={styles.window}>
-      {shown && <Sidebar trail={trail} collapsed={collapsed} onToggle={() => setCollapsed(!collapsed)} onOpen={open} />}
+      {shown && (
+        <Sidebar
+          trail={trail}
+          collapsed={collapsed}
+          onToggle={() => setCollapsed(!collapsed)}
+          onOpen={open}
+        />
+      )}
       <SidebarWidthContext value={shown ? sidebarWidth(collapsed) : 0}>
         <View style={styles.page}>{children}</View>
       </SidebarWidthContext>

@@ -38,7 +38,12 @@ export function Sidebar({ trail, collapsed, onToggle, onOpen }: SidebarProps) {
         {active && <View style={styles.rail} />}
         <Icon name={active ? item.icon : item.restingIcon} color={active ? 'primary' : 'neutral'} />
         {!collapsed && (
-          <Text weight={active ? 'bold' : 'regular'} color={active ? 'primary' : 'body'} numberOfLines={1} grow>
+          <Text
+            weight={active ? 'bold' : 'regular'}
+            color={active ? 'primary' : 'body'}
+            numberOfLines={1}
+            grow
+          >
             {item.label}
           </Text>
         )}
@@ -56,7 +61,13 @@ export function Sidebar({ trail, collapsed, onToggle, onOpen }: SidebarProps) {
     >
       <Row justify="space-between" style={styles.brand}>
         {!collapsed && <Wordmark />}
-        <IconButton icon={collapsed ? 'menu' : 'chevron-back'} variant="plain" tone="neutral" label={t(collapsed ? 'expandMenu' : 'collapseMenu')} onPress={onToggle} />
+        <IconButton
+          icon={collapsed ? 'menu' : 'chevron-back'}
+          variant="plain"
+          tone="neutral"
+          label={t(collapsed ? 'expandMenu' : 'collapseMenu')}
+          onPress={onToggle}
+        />
       </Row>
       <ScrollView contentContainerStyle={styles.groups} showsVerticalScrollIndicator={false}>
         {MENU_GROUPS.map((group) => {
@@ -64,7 +75,9 @@ export function Sidebar({ trail, collapsed, onToggle, onOpen }: SidebarProps) {
           if (items.length === 0) return null;
           return (
             <View key={group}>
-              <View style={styles.heading}>{collapsed ? <Divider /> : <Text variant="capital">{t(`menuGroups.${group}`)}</Text>}</View>
+              <View style={styles.heading}>
+                {collapsed ? <Divider /> : <Text variant="capital">{t(`menuGroups.${group}`)}</Text>}
+              </View>
               {items.map(entry)}
             </View>
           );
@@ -79,8 +92,30 @@ const useStyles = makeStyles(({ colors, tones, radius, space, touch }) => ({
   brand: { height: 68, paddingHorizontal: 15 },
   groups: { paddingHorizontal: space.md, paddingBottom: space.md },
   heading: { paddingHorizontal: 14, paddingTop: space.sm, paddingBottom: 2 },
-  item: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: touch, paddingHorizontal: 14, borderRadius: radius.sm },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: touch,
+    paddingHorizontal: 14,
+    borderRadius: radius.sm,
+  },
   active: { backgroundColor: tones.primary.tint },
-  rail: { position: 'absolute', left: 0, width: 3, height: 22, borderRadius: 2, backgroundColor: colors.primary },
-  dot: { position: 'absolute', top: 8, right: 9, width: 9, height: 9, borderRadius: 5, backgroundColor: tones.danger.accent },
+  rail: {
+    position: 'absolute',
+    left: 0,
+    width: 3,
+    height: 22,
+    borderRadius: 2,
+    backgroundColor: colors.primary,
+  },
+  dot: {
+    position: 'absolute',
+    top: 8,
+    right: 9,
+    width: 9,
+    height: 9,
+    borderRadius: 5,
+    backgroundColor: tones.danger.accent,
+  },
 }));

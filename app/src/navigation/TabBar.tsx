@@ -35,7 +35,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const [translateX] = useState(() => new Animated.Value(markerAt));
   useEffect(() => {
     if (still) translateX.setValue(markerAt);
-    else Animated.spring(translateX, { toValue: markerAt, damping: 20, stiffness: 200, ...nativeDriver }).start();
+    else
+      Animated.spring(translateX, {
+        toValue: markerAt,
+        damping: 20,
+        stiffness: 200,
+        ...nativeDriver,
+      }).start();
   }, [markerAt, still, translateX]);
 
   return (
@@ -46,12 +52,25 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           const active = route === current;
           const ink = active ? 'primary' : 'muted';
           return (
-            <Touchable key={route} role="tab" aria-selected={active} aria-label={spoken} onPress={() => navigation.navigate(route)} style={styles.tab}>
+            <Touchable
+              key={route}
+              role="tab"
+              aria-selected={active}
+              aria-label={spoken}
+              onPress={() => navigation.navigate(route)}
+              style={styles.tab}
+            >
               <View>
                 <Icon name={active ? icon : restingIcon} size={22} color={ink} />
                 <Badge count={count} style={styles.badge} />
               </View>
-              <Text variant="small" weight={active ? 'bold' : 'regular'} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              <Text
+                variant="small"
+                weight={active ? 'bold' : 'regular'}
+                color={ink}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+              >
                 {label}
               </Text>
             </Touchable>
@@ -74,7 +93,22 @@ const useStyles = makeStyles(({ colors, radius, shadow }) => ({
     ...shadow.floating,
   },
   tabs: { flex: 1, flexDirection: 'row', paddingHorizontal: PADDING - 1 },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: 2, borderRadius: radius.xl },
-  marker: { position: 'absolute', left: -1, width: MARKER, height: 3, borderBottomLeftRadius: 3, borderBottomRightRadius: 3, backgroundColor: colors.primary },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingTop: 2,
+    borderRadius: radius.xl,
+  },
+  marker: {
+    position: 'absolute',
+    left: -1,
+    width: MARKER,
+    height: 3,
+    borderBottomLeftRadius: 3,
+    borderBottomRightRadius: 3,
+    backgroundColor: colors.primary,
+  },
   badge: { position: 'absolute', top: -5, left: 14 },
 }));

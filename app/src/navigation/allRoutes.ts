@@ -29,4 +29,5 @@ const GROUPS: Record<Viewer, Access[]> = {
 };
 
 /** The guard: a route that a viewer may not open is never in their navigator. */
-export const routesFor = (viewer: Viewer) => allRoutes.filter(({ access }) => GROUPS[viewer].includes(access));
+export const routesFor = (viewer: Viewer) =>
+  allRoutes.filter(({ access }) => GROUPS[viewer].includes(access));

@@ -1,11 +1,12 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { NamedRoute } from './allRoutes';
+import type { StackParams } from './params';
 
 const pathsOf = (routes: NamedRoute[]) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 /** Gives every screen an address under /app/. A deep link opens above the tabs, so it has a way back. */
-export function linkingFor(tabs: NamedRoute[], inner: NamedRoute[]): LinkingOptions<ParamListBase> {
+export function linkingFor(tabs: NamedRoute[], inner: NamedRoute[]): LinkingOptions<StackParams> {
   const screens = pathsOf(inner);
   return {
     enabled: Platform.OS === 'web',

@@ -1,4 +1,10 @@
-import { useNavigation, useRoute, type NavigatorScreenParams, type ParamListBase, type RouteProp } from '@react-navigation/native';
+import {
+  useNavigation,
+  useRoute,
+  type NavigatorScreenParams,
+  type ParamListBase,
+  type RouteProp,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { AccountParams } from './routes/account';
 import type { ClassesParams } from './routes/classes';
@@ -8,7 +14,13 @@ import type { PeopleParams } from './routes/people';
 import type { ReportsParams } from './routes/reports';
 import type { TransferParams } from './routes/transfer';
 
-export type RouteParams = AccountParams & ClassesParams & FeesParams & MessagesParams & PeopleParams & ReportsParams & TransferParams;
+export type RouteParams = AccountParams &
+  ClassesParams &
+  FeesParams &
+  MessagesParams &
+  PeopleParams &
+  ReportsParams &
+  TransferParams;
 export type RouteName = keyof RouteParams;
 export type StackParams = RouteParams & { Tabs: NavigatorScreenParams<ParamListBase> | undefined };
 

@@ -102,7 +102,12 @@ const shared = {
   radius: { xs: 6, sm: 12, md: 16, lg: 20, xl: 24, hero: 28, pill: 999 },
   /** The least width and height of anything that can be tapped. */
   touch: 44,
-  brand: { gradient: ['#4F46E5', '#2E2A85'] as Gradient, wood: '#F6C177', woodEdge: '#D9943F', ink: '#2E2A85' },
+  brand: {
+    gradient: ['#4F46E5', '#2E2A85'] as Gradient,
+    wood: '#F6C177',
+    woodEdge: '#D9943F',
+    ink: '#2E2A85',
+  },
   // prettier-ignore
   avatars: ['#4F46E5', '#0F766E', '#B45309', '#BE185D', '#1D4ED8', '#7E22CE', '#15803D', '#C2410C', '#0E7490', '#9E2E3B'],
 };

@@ -45,7 +45,14 @@ export function MultiChoiceField<Values extends FieldValues, Output>(
   return (
     <Field {...frame}>
       {look === 'sheet' ? (
-        <MultiSelect options={options} label={label} placeholder={placeholder} invalid={invalid} value={chosen} onChange={field.onChange} />
+        <MultiSelect
+          options={options}
+          label={label}
+          placeholder={placeholder}
+          invalid={invalid}
+          value={chosen}
+          onChange={field.onChange}
+        />
       ) : (
         <ChipRow label={label} wrap>
           {options.map((option) => (
@@ -69,10 +76,26 @@ const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 /** Holds weekday numbers, with 0 for Sunday. */
 export function WeekdaysField<Values extends FieldValues, Output>(props: BoundProps<Values, Output>) {
   const format = useFormat();
-  return <MultiChoiceField options={FROM_MONDAY.map((value) => ({ value, label: format.weekday(value) }))} {...props} />;
+  return (
+    <MultiChoiceField
+      options={FROM_MONDAY.map((value) => ({ value, label: format.weekday(value) }))}
+      {...props}
+    />
+  );
 }
 
-export function SwitchField<Values extends FieldValues, Output>(props: BoundProps<Values, Output> & LabelledRowProps) {
+export function SwitchField<Values extends FieldValues, Output>(
+  props: BoundProps<Values, Output> & LabelledRowProps,
+) {
   const { field, rest } = useBinding(props);
-  return <SwitchRow flush {...rest} label={props.label} hint={props.hint} value={!!field.value} onChange={field.onChange} />;
+  return (
+    <SwitchRow
+      flush
+      {...rest}
+      label={props.label}
+      hint={props.hint}
+      value={!!field.value}
+      onChange={field.onChange}
+    />
+  );
 }

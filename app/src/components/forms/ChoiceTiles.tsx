@@ -6,7 +6,12 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** Up to four choices of equal width, each with its icon over its label. */
-export function ChoiceTiles<Value>({ options, value, onChange, label }: OneOfProps<Value> & { label: string }) {
+export function ChoiceTiles<Value>({
+  options,
+  value,
+  onChange,
+  label,
+}: OneOfProps<Value> & { label: string }) {
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} align="stretch">

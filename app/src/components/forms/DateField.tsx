@@ -5,7 +5,9 @@ import type { MomentInputProps } from './momentProps';
 
 type Limits = Pick<MomentInputProps, 'min' | 'max'>;
 
-function MomentField<Values extends FieldValues, Output>(props: BoundProps<Values, Output> & Limits & Pick<MomentInputProps, 'mode'>) {
+function MomentField<Values extends FieldValues, Output>(
+  props: BoundProps<Values, Output> & Limits & Pick<MomentInputProps, 'mode'>,
+) {
   const { field, frame, invalid, rest } = useBinding(props);
   return (
     <Field {...frame}>

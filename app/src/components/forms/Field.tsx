@@ -15,7 +15,13 @@ interface FieldWords {
 }
 
 /** A label above a control, and its hint or error below. */
-export function Field({ label, hint, optional, error, children }: FieldWords & { error?: string; children: ReactNode }) {
+export function Field({
+  label,
+  hint,
+  optional,
+  error,
+  children,
+}: FieldWords & { error?: string; children: ReactNode }) {
   const { t } = useTranslation();
   return (
     <Stack gap={6}>
@@ -48,7 +54,9 @@ export interface BoundProps<Values extends FieldValues, Output> extends FieldWor
 }
 
 /** Splits a bound field's props into its binding, the props of its Field, and the rest. */
-export function useBinding<Values extends FieldValues, Output, Rest>(props: BoundProps<Values, Output> & Rest) {
+export function useBinding<Values extends FieldValues, Output, Rest>(
+  props: BoundProps<Values, Output> & Rest,
+) {
   const { control, name, label, hint, optional, ...rest } = props;
   const problemText = useProblemText();
   const { field, fieldState } = useController({ control, name });

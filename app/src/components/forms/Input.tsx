@@ -97,7 +97,11 @@ const useStyles = makeStyles(({ colors, tones, space }) => ({
     backgroundColor: colors.sunken,
   },
   withTrailing: { paddingRight: 2 },
-  focused: { borderColor: colors.primary, backgroundColor: colors.card, boxShadow: `0 0 0 3px ${tones.primary.tint}` },
+  focused: {
+    borderColor: colors.primary,
+    backgroundColor: colors.card,
+    boxShadow: `0 0 0 3px ${tones.primary.tint}`,
+  },
   invalid: { borderColor: tones.danger.accent, backgroundColor: tones.danger.wash },
   input: {
     flex: 1,

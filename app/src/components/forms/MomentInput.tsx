@@ -29,7 +29,16 @@ const MODES = {
 } as const;
 
 /** The system's date or time picker, bound to no form. */
-export function MomentInput({ mode, label, value, onChange, min, max, clearable, invalid }: MomentInputProps) {
+export function MomentInput({
+  mode,
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  clearable,
+  invalid,
+}: MomentInputProps) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const { dark, colors } = useTheme();
@@ -43,7 +52,12 @@ export function MomentInput({ mode, label, value, onChange, min, max, clearable,
   };
   const open = () =>
     Platform.OS === 'android'
-      ? DateTimePickerAndroid.open({ mode, value: read(value), ...limits, onValueChange: (_, date) => choose(date) })
+      ? DateTimePickerAndroid.open({
+          mode,
+          value: read(value),
+          ...limits,
+          onValueChange: (_, date) => choose(date),
+        })
       : setPicking(read(value));
 
   return (
@@ -59,10 +73,20 @@ export function MomentInput({ mode, label, value, onChange, min, max, clearable,
         />
       </Stack>
       {clearable && !!value && (
-        <IconButton icon="close-circle" variant="plain" tone="neutral" label={t('clearField', { label })} onPress={() => onChange('')} />
+        <IconButton
+          icon="close-circle"
+          variant="plain"
+          tone="neutral"
+          label={t('clearField', { label })}
+          onPress={() => onChange('')}
+        />
       )}
       {picking && (
-        <BottomSheet title={label} onClose={() => setPicking(undefined)} footer={<Button label={t('done')} onPress={() => choose(picking)} />}>
+        <BottomSheet
+          title={label}
+          onClose={() => setPicking(undefined)}
+          footer={<Button label={t('done')} onPress={() => choose(picking)} />}
+        >
           <Stack align="center">
             <DateTimePicker
               mode={mode}

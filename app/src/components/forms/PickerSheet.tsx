@@ -23,7 +23,14 @@ interface PickerSheetProps<Value> {
 }
 
 /** A sheet of options, searchable when there are many. Render it only while it is open. */
-export function PickerSheet<Value>({ title, options, chosen, onPick, multiple, onClose }: PickerSheetProps<Value>) {
+export function PickerSheet<Value>({
+  title,
+  options,
+  chosen,
+  onPick,
+  multiple,
+  onClose,
+}: PickerSheetProps<Value>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const wanted = useDeferredValue(query).trim().toLowerCase();

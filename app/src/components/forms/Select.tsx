@@ -13,7 +13,15 @@ interface SelectLook {
 }
 
 /** One choice from a sheet, bound to no form. As a `chip` it suits a row of filters, where null or '' means all. */
-export function Select<Value>({ options, value, onChange, label, placeholder, invalid, chip }: OneOfProps<Value> & SelectLook & { chip?: boolean }) {
+export function Select<Value>({
+  options,
+  value,
+  onChange,
+  label,
+  placeholder,
+  invalid,
+  chip,
+}: OneOfProps<Value> & SelectLook & { chip?: boolean }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
@@ -22,12 +30,30 @@ export function Select<Value>({ options, value, onChange, label, placeholder, in
   return (
     <>
       {chip ? (
-        <Chip opens label={text || empty} aria-label={`${label}: ${text || empty}`} selected={!!value} onPress={() => setOpen(true)} />
+        <Chip
+          opens
+          label={text || empty}
+          aria-label={`${label}: ${text || empty}`}
+          selected={!!value}
+          onPress={() => setOpen(true)}
+        />
       ) : (
-        <PickerButton label={label} text={text} placeholder={empty} invalid={invalid} onPress={() => setOpen(true)} />
+        <PickerButton
+          label={label}
+          text={text}
+          placeholder={empty}
+          invalid={invalid}
+          onPress={() => setOpen(true)}
+        />
       )}
       {open && (
-        <PickerSheet title={label} options={options} chosen={chosen ? [chosen.value] : []} onPick={onChange} onClose={() => setOpen(false)} />
+        <PickerSheet
+          title={label}
+          options={options}
+          chosen={chosen ? [chosen.value] : []}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );
@@ -39,7 +65,14 @@ interface MultiSelectProps<Value> extends SelectLook {
   onChange: (value: Value[]) => void;
 }
 
-export function MultiSelect<Value>({ options, value, onChange, label, placeholder, invalid }: MultiSelectProps<Value>) {
+export function MultiSelect<Value>({
+  options,
+  value,
+  onChange,
+  label,
+  placeholder,
+  invalid,
+}: MultiSelectProps<Value>) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const chosen = new Set(value);
@@ -47,7 +80,13 @@ export function MultiSelect<Value>({ options, value, onChange, label, placeholde
   const text = names.length > 3 ? t('chosenCount', { count: names.length }) : names.join(', ');
   return (
     <>
-      <PickerButton label={label} text={text} placeholder={placeholder ?? t('choose')} invalid={invalid} onPress={() => setOpen(true)} />
+      <PickerButton
+        label={label}
+        text={text}
+        placeholder={placeholder ?? t('choose')}
+        invalid={invalid}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <PickerSheet
           multiple

@@ -68,5 +68,7 @@ const wholeNumber = (text: string) => (/^\d{1,15}$/.test(text) ? Number(text) : 
 
 /** Holds a whole number, or null when empty. */
 export function NumberField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
-  return <TextField inputMode="numeric" autoComplete="off" selectTextOnFocus parse={wholeNumber} {...props} />;
+  return (
+    <TextField inputMode="numeric" autoComplete="off" selectTextOnFocus parse={wholeNumber} {...props} />
+  );
 }

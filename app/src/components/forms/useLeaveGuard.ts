@@ -12,7 +12,8 @@ export function useLeaveGuard(state: boolean | { isDirty: boolean; isSubmitting:
   const dialog = useDialog();
   const navigation = useNavigation();
   const allowed = useRef(false);
-  const { isDirty, isSubmitting } = typeof state === 'boolean' ? { isDirty: state, isSubmitting: false } : state;
+  const { isDirty, isSubmitting } =
+    typeof state === 'boolean' ? { isDirty: state, isSubmitting: false } : state;
 
   const ask = () =>
     dialog.confirm({
