@@ -1,5 +1,6 @@
 import { createTest, deleteTest, saveScores, updateTest } from './tests';
 
+export * from './marksEntry';
 export * from './rows';
 export * from './scores';
 export * from './tests';

@@ -1,8 +1,11 @@
 import { addEnrolments, leaveBatch, moveBatch, promoteBatch } from './enrolments';
 import { archiveStudent, createStudent, restoreStudent, updateStudent } from './students';
 
+export * from './directory';
+export * from './edits';
 export * from './enrolling';
 export * from './enrolments';
+export * from './places';
 export * from './roster';
 export * from './rows';
 export * from './students';

@@ -1,0 +1,37 @@
+import { groupBy, sortBy } from 'es-toolkit';
+import type { Batch } from '../classes/rows';
+import { read, type Book, type Day, type Id } from '../core';
+import { byName, lastsUntil } from './roster';
+import type { Enrolment } from './rows';
+
+/** A student's standing in one batch, however often they left and rejoined it. */
+export interface Place {
+  batch: Batch;
+  /** The spell that lasts longest. */
+  enrolment: Enrolment;
+  /** Whether they are in the batch, or about to be. */
+  current: boolean;
+}
+
+const NEVER: Day = '9999-12-31';
+
+/** Current places first, each group in name order. */
+export function placesOf(book: Book, studentId: Id, today: Day): Place[] {
+  const archived = book.students.get(studentId)?.archived;
+  const spellsByBatch = groupBy(read(book).where('enrolments', 'studentId', studentId), (it) => it.batchId);
+  return Object.entries(spellsByBatch)
+    .flatMap(([batchId, spells]) => {
+      const batch = book.batches.get(batchId);
+      const [enrolment] = sortBy(spells, [
+        (it) => lastsUntil(it, today),
+        (it) => it.endDate ?? NEVER,
+      ]).reverse();
+      return batch && enrolment
+        ? { batch, enrolment, current: !archived && lastsUntil(enrolment, today) }
+        : [];
+    })
+    .sort((a, b) => Number(b.current) - Number(a.current) || byName(a.batch, b.batch));
+}
+
+export const currentBatchesOf = (book: Book, studentId: Id, today: Day): Batch[] =>
+  placesOf(book, studentId, today).flatMap(({ batch, current }) => (current ? batch : []));
