@@ -28,7 +28,8 @@ import { billEnrolment } from '../fees/billing';
 import { requireMember } from '../institute/members';
 import { endEnrolment, rejoin } from '../people/enrolling';
 import { requireRunning } from './access';
-import { closeTimetable, timetableOf } from './calendar';
+import { closeTimetable, meetsOn, timetableOf } from './calendar';
+import { heldOf } from './marks';
 import type { Batch } from './rows';
 import { endsAfterStart } from './sessions';
 
@@ -72,6 +73,16 @@ export const createBatch = defineCommand({
   },
 });
 
+/** A class that was once cancelled has a row, which would pin it to the old timetable. */
+function retimeClasses(draft: Draft, batch: Batch): void {
+  const { startTime, endTime } = batch;
+  for (const session of draft.where('sessions', 'batchId', batch.id)) {
+    if (session.date < batch.timetableFrom || session.extra || heldOf(session)) continue;
+    if (meetsOn(batch, session.date)) draft.put('sessions', { ...session, startTime, endTime });
+    else draft.remove('sessions', session.id);
+  }
+}
+
 export const updateBatch = defineCommand({
   access: 'owner',
   offline: false,
@@ -97,12 +108,7 @@ export const updateBatch = defineCommand({
 
     const from = timetableFrom ?? context.today;
     if (from < context.today) refuse('timetableInPast', 'timetableFrom');
-    draft.update('batches', batchId, closeTimetable(requireRunning(batch), from));
-    for (const session of draft.where('sessions', 'batchId', batchId)) {
-      // A class that was cancelled and restored has a row, which would pin it to the old timetable.
-      if (session.date >= from && session.status === 'scheduled' && !session.extra)
-        draft.remove('sessions', session.id);
-    }
+    retimeClasses(draft, draft.update('batches', batchId, closeTimetable(requireRunning(batch), from)));
   },
 });
 

@@ -63,15 +63,21 @@ export function plannedSession(source: Book | Reader, batch: Batch, day: Day): S
     cancelledBy: closed ? 'holiday' : null,
     marks: {},
     updatedAt: {},
+    markedBy: null,
+    soleSaveId: null,
     ...NO_MARKS,
   };
 }
+
+/** Classes that were arranged for after a batch's last day never happen. */
+const outlivesBatch = (batch: Batch, { date, status }: Session): boolean =>
+  batch.archived && date >= batch.timetableFrom && status !== 'held';
 
 /** A batch's classes on a day, stored or merely planned, in time order. */
 export function sessionsOn(source: Book | Reader, batch: Batch, day: Day): Session[] {
   const stored = read(source)
     .where('sessions', 'batchId', batch.id)
-    .filter((session) => session.date === day);
+    .filter((session) => session.date === day && !outlivesBatch(batch, session));
   const planned =
     meetsOn(batch, day) && stored.every((session) => session.extra)
       ? [plannedSession(source, batch, day)]

@@ -1,13 +1,15 @@
 import { archiveBatch, createBatch, restoreBatch, updateBatch } from './batches';
 import { addHoliday, removeHoliday } from './holidays';
 import { addExtraClass, cancelClass, restoreClass } from './sessions';
-import { saveSheet } from './sheet';
+import { saveSheet, undoSheet } from './sheet';
 
 export * from './access';
+export * from './agenda';
 export * from './batches';
 export * from './calendar';
 export * from './holidays';
 export * from './marks';
+export * from './rollCall';
 export * from './rows';
 export * from './sessions';
 export * from './sheet';
@@ -24,4 +26,5 @@ export const classCommands = {
   'class.cancel': cancelClass,
   'class.restore': restoreClass,
   'sheet.save': saveSheet,
+  'sheet.undo': undoSheet,
 };

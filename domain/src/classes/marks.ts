@@ -2,8 +2,6 @@ import type { Mark, MarkCounts } from './rows';
 
 export const NO_MARKS: Readonly<MarkCounts> = { present: 0, absent: 0, late: 0 };
 
-export const NEXT_MARK: Readonly<Record<Mark, Mark>> = { present: 'absent', absent: 'late', late: 'present' };
-
 export function countMarks(marks: Iterable<Mark>): MarkCounts {
   const counts = { ...NO_MARKS };
   for (const mark of marks) counts[mark] += 1;

@@ -49,6 +49,10 @@ export interface Session extends MarkCounts {
   marks: Record<Id, Mark>;
   /** When each mark that somebody chose was chosen. An untouched "present" has no entry. */
   updatedAt: Record<Id, Instant>;
+  /** The member who last saved the sheet. */
+  markedBy: Id | null;
+  /** The command that marked the sheet, until another save follows. Only that one can be undone. */
+  soleSaveId: Id | null;
 }
 
 /** A batch's attendance since it began, so that a phone needs no old sheets for a percentage. */

@@ -5,19 +5,22 @@ import {
   dayOf,
   defineCommand,
   idField,
+  read,
   refuse,
   says,
   timeField,
+  type Book,
   type Clause,
   type Context,
   type Draft,
+  type Reader,
   type Selection,
 } from '../core';
 import { withdrawAbout } from '../messages/queueing';
 import { isLockedFor, requireRunning, requireTaught } from './access';
 import { holidayOn, plannedSession, regularSessionId } from './calendar';
 import { countMarks, heldOf } from './marks';
-import type { Session, Timetable } from './rows';
+import type { Batch, Session, Timetable } from './rows';
 
 /** A regular class is named by its batch and day. Only an extra class needs its id. */
 export const sessionRef = z.object({ batchId: idField, date: dayField, sessionId: idField.optional() });
@@ -45,15 +48,22 @@ export const classRows = (ref: SessionRef): Selection => ({
   holidays: [{ date: { to: ref.date }, endDate: { from: ref.date } }],
 });
 
+/** The shortest name of a class, for a command or a link. */
+export const refOf = ({ id, batchId, date, extra }: Session): SessionRef =>
+  extra ? { batchId, date, sessionId: id } : { batchId, date };
+
+/** The class as stored or, where nobody has touched it, as planned. */
+export function findSession(source: Book | Reader, batch: Batch, ref: SessionRef): Session | undefined {
+  const id = sessionIdOf(ref);
+  const session = read(source).get('sessions', id) ?? plannedSession(source, batch, ref.date);
+  return session.id === id && session.batchId === batch.id && session.date === ref.date ? session : undefined;
+}
+
 /** The lock goes by when the edit was made, so a sheet saved in time may sync days later. */
 export function openSession(draft: Draft, ref: SessionRef, { actor, at }: Context): Session {
   const batch = requireTaught(draft, ref.batchId, actor);
   if (isLockedFor(actor, ref.date, dayOf(at))) refuse('sheetLocked', 'date');
-  const id = sessionIdOf(ref);
-  const session = draft.get('sessions', id) ?? plannedSession(draft, batch, ref.date);
-  return session.id === id && session.batchId === batch.id && session.date === ref.date
-    ? session
-    : refuse('notFound');
+  return findSession(draft, batch, ref) ?? refuse('notFound');
 }
 
 /** Stores a session with the status and counts that follow from it. A cancelled one keeps its marks. */

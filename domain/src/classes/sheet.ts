@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { combine, defineCommand, idField, idsField, LIMITS, refuse, says } from '../core';
 import { updateAlerts } from '../messages/alerts';
+import { withdrawAbout } from '../messages/queueing';
 import { enrolmentsIn, isEnrolledOn } from '../people/roster';
+import { heldOf } from './marks';
 import { MARKS } from './rows';
 import { classRows, openSession, putSession, sessionRef } from './sessions';
 
@@ -41,7 +43,14 @@ export const saveSheet = defineCommand({
       updatedAt[studentId] = context.at;
     }
 
-    const session = putSession(draft, { ...before, marks, updatedAt });
+    const isSoleSave = !heldOf(before) || before.soleSaveId === context.id;
+    const session = putSession(draft, {
+      ...before,
+      marks,
+      updatedAt,
+      markedBy: context.actor.memberId,
+      soleSaveId: isSoleSave ? context.id : null,
+    });
     for (const studentId of Object.keys(sheet.marks)) {
       if (marks[studentId] === before.marks[studentId]) continue;
       updateAlerts(
@@ -52,5 +61,19 @@ export const saveSheet = defineCommand({
         context,
       );
     }
+  },
+});
+
+/** Leaves the class unmarked again, unless another save came before or after that one. */
+export const undoSheet = defineCommand({
+  access: 'teaching',
+  offline: true,
+  payload: sessionRef.extend({ saveId: idField }),
+  needs: classRows,
+  run(draft, { saveId, ...ref }, context) {
+    const session = openSession(draft, ref, context);
+    if (session.soleSaveId !== saveId) return;
+    withdrawAbout(draft, session.id);
+    putSession(draft, { ...session, marks: {}, updatedAt: {}, markedBy: null, soleSaveId: null });
   },
 });

@@ -1,0 +1,56 @@
+import { read, type Book, type Day, type Id } from '../core';
+import { byName, isEnrolledOn } from '../people/roster';
+import type { Student } from '../people/rows';
+import { heldOf } from './marks';
+import type { Mark, Session } from './rows';
+import { refOf } from './sessions';
+
+/** The marks that somebody has tapped and not yet saved, by student id. */
+export type TappedMarks = Readonly<Record<Id, Mark>>;
+
+export interface SheetLine {
+  student: Student;
+  /** What the line shows before any tap. */
+  mark: Mark | null;
+}
+
+/** Who was enrolled that day, and whoever has a mark. A student archived on the day is not expected. */
+export function studentsOnSheet(book: Book, { batchId, date, marks }: Session): Student[] {
+  const expected = read(book)
+    .where('enrolments', 'batchId', batchId)
+    .filter(
+      (it) => isEnrolledOn(it, date) && !(it.endDate === date && book.students.get(it.studentId)?.archived),
+    );
+  const ids = new Set([...expected.map(({ studentId }) => studentId), ...Object.keys(marks)]);
+  return [...ids].flatMap((id) => book.students.get(id) ?? []);
+}
+
+/**
+ * A sheet in name order, with everyone present until marked otherwise. On an earlier day's saved sheet a
+ * gap stays a gap, so that correcting one child never invents a mark for a backdated enrolment.
+ */
+export function sheetLines(book: Book, session: Session, today: Day): SheetLine[] {
+  const unmarked = session.date < today && heldOf(session) ? null : 'present';
+  return studentsOnSheet(book, session)
+    .sort(byName)
+    .map((student) => ({ student, mark: session.marks[student.id] ?? unmarked }));
+}
+
+/** Present, absent, late, and round again. A line that began with no mark comes back to none. */
+export function markAfterTap(line: SheetLine, shown: Mark | null): Mark | null {
+  if (shown === 'late') return line.mark && 'present';
+  if (shown === 'absent') return 'late';
+  return shown ? 'absent' : 'present';
+}
+
+/** The payload of `sheet.save` for a sheet as it stands on the screen. */
+export function sheetPayload(session: Session, lines: readonly SheetLine[], tapped: TappedMarks) {
+  const marks: Record<Id, Mark> = {};
+  const untouched: Id[] = [];
+  for (const { student, mark } of lines) {
+    const chosen = tapped[student.id];
+    if (chosen) marks[student.id] = chosen;
+    else if (mark) untouched.push(student.id);
+  }
+  return { ...refOf(session), marks, untouched };
+}
