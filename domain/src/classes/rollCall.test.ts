@@ -1,0 +1,41 @@
+import { expect, it } from 'vitest';
+import { findSession, markAfterTap, sheetLines, sheetPayload } from '..';
+import { MONDAY, physics, TUESDAY, WEDNESDAY } from './testing/physics';
+
+function open({ institute, batch, batchId }, today) {
+  const session = findSession(institute.book, batch(), { batchId, date: MONDAY });
+  const lines = sheetLines(institute.book, session, today);
+  return { session, lines, shown: lines.map(({ student, mark }) => `${student.name} ${mark}`) };
+}
+
+it("opens in name order with everyone present, without later joiners or the day's leavers", () => {
+  const world = physics();
+  world.institute.student(WEDNESDAY, [world.batchId], { name: 'Anil' });
+  world.institute.do('student.archive', { studentId: world.meera });
+  expect(open(world, MONDAY).shown).toEqual(['Kabir present', 'Tara present']);
+});
+
+it('keeps a marked leaver on the sheet, and invents no mark for a backdated joiner', () => {
+  const world = physics();
+  const { institute, batchId, save, tara, kabir, meera } = world;
+  save(MONDAY, { [tara]: 'absent' });
+  institute.do('student.archive', { studentId: tara });
+  institute.student(MONDAY, [batchId], { name: 'Anil' });
+  const { session, lines, shown } = open(world, TUESDAY);
+  expect(shown).toEqual(['Anil null', 'Kabir present', 'Meera present', 'Tara absent']);
+  expect(sheetPayload(session, lines, { [kabir]: 'late' })).toEqual({
+    batchId,
+    date: MONDAY,
+    marks: { [kabir]: 'late' },
+    untouched: [meera, tara],
+  });
+});
+
+it.each([
+  ['present', ['absent', 'late', 'present']],
+  ['late', ['present', 'absent', 'late']],
+  [null, ['present', 'absent', 'late', null]],
+])('cycles a line that began as %s back to itself', (mark, cycle) => {
+  let shown = mark;
+  expect(cycle.map(() => (shown = markAfterTap({ mark }, shown)))).toEqual(cycle);
+});
