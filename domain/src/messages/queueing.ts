@@ -1,9 +1,12 @@
-import { deriveId, type Context, type Draft, type Id } from '../core';
+import { deriveId, type Context, type Draft, type Id, type Reader } from '../core';
 import { instituteOf } from '../institute/settings';
 import type { Student } from '../people/rows';
 import type { Message, Wording } from './rows';
 
-export type Address = Pick<Message, 'recipient' | 'channel' | 'to'>;
+export type Route = Pick<Message, 'recipient' | 'channel'>;
+export type Address = Route & Pick<Message, 'to'>;
+
+export const PARENT_WHATSAPP: Route = { recipient: 'parent', channel: 'whatsapp' };
 
 /** What a message is about. */
 export type Topic = Pick<Message, 'kind' | 'wording' | 'sourceId'> &
@@ -14,25 +17,46 @@ const ALSO_FOR_STUDENTS: Wording[] = ['absent', 'late', 'correction', 'notice', 
 export const isWaiting = ({ status }: Message): boolean => status === 'queued' || status === 'failed';
 export const hasGone = ({ status }: Message): boolean => status === 'sent' || status === 'opened';
 
+export const sameRoute = (a: Route, b: Route): boolean =>
+  a.recipient === b.recipient && a.channel === b.channel;
+
+/** Every message to a student's family about one thing, or only those by one route. */
+export const messagesAbout = (rows: Reader, sourceId: Id, studentId: Id, route?: Route): Message[] =>
+  rows
+    .where('messages', 'sourceId', sourceId)
+    .filter((message) => message.studentId === studentId && (!route || sameRoute(message, route)));
+
 /** Where a recipient is reached on a channel today, if anywhere. */
-function contactOf(student: Student, { recipient, channel }: Omit<Address, 'to'>): string | null {
+export function contactOf(student: Student, { recipient, channel }: Route): string | null {
   if (student.archived) return null;
   if (channel === 'email') return student.parentEmail;
   if (recipient === 'parent') return student.parentPhone;
   return student.phone === student.parentPhone ? null : student.phone;
 }
 
-export function addressesFor(student: Student, wording: Wording, messageStudents: boolean): Address[] {
-  const routes: Omit<Address, 'to'>[] = [];
-  if (student.channel !== 'email') routes.push({ recipient: 'parent', channel: 'whatsapp' });
+export function routesFor(student: Student, wording: Wording, messageStudents: boolean): Route[] {
+  const routes: Route[] = [];
+  if (student.channel !== 'email') routes.push(PARENT_WHATSAPP);
   if (student.channel !== 'whatsapp') routes.push({ recipient: 'parent', channel: 'email' });
   if (messageStudents && ALSO_FOR_STUDENTS.includes(wording))
     routes.push({ recipient: 'student', channel: 'whatsapp' });
-  return routes.flatMap((route) => {
+  return routes;
+}
+
+export const addressesFor = (student: Student, wording: Wording, messageStudents: boolean): Address[] =>
+  routesFor(student, wording, messageStudents).flatMap((route) => {
     const to = contactOf(student, route);
     return to ? { ...route, to } : [];
   });
-}
+
+export const UNSENT = {
+  body: null,
+  status: 'queued',
+  attempts: 0,
+  error: null,
+  handledBy: null,
+  handledAt: null,
+} as const satisfies Partial<Message>;
 
 /** Its id is derived, so a message handed over offline is the row that the server makes, and nobody hears twice. */
 export function newMessage(studentId: Id, topic: Topic, address: Address, { at, today }: Context): Message {
@@ -48,13 +72,8 @@ export function newMessage(studentId: Id, topic: Topic, address: Address, { at, 
     sendAfter: at,
     ...topic,
     ...address,
-    body: null,
-    status: 'queued',
-    attempts: 0,
-    error: null,
+    ...UNSENT,
     createdAt: at,
-    handledBy: null,
-    handledAt: null,
   };
 }
 
@@ -85,7 +104,7 @@ export const withdrawAbout = (draft: Draft, sourceId: Id): void =>
 export function readdress(draft: Draft, student: Student): void {
   for (const message of draft.where('messages', 'studentId', student.id).filter(isWaiting)) {
     const to = contactOf(student, message);
-    if (to) draft.put('messages', { ...message, to });
-    else withdraw(draft, [message]);
+    if (!to) withdraw(draft, [message]);
+    else if (to !== message.to) draft.put('messages', { ...message, ...UNSENT, to });
   }
 }

@@ -11,18 +11,23 @@ export const MESSAGE_KINDS = [
 ] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
-/** Which template a message is written from. A `custom` one carries its own text. */
-export const WORDINGS = [
+/** The kinds that say nothing of fees, and so the only ones that a tutor sees. */
+export const TEACHING_KINDS: readonly MessageKind[] = ['absence_alert', 'notice', 'homework', 'report'];
+
+export const TEMPLATE_IDS = [
   'absent',
-  'late',
   'correction',
-  'reminder',
+  'late',
   'receipt',
+  'reminder',
   'notice',
   'homework',
   'result',
-  'custom',
 ] as const;
+export type TemplateId = (typeof TEMPLATE_IDS)[number];
+
+/** What a message is written from, the most urgent first. A `custom` one carries its own text. */
+export const WORDINGS = [...TEMPLATE_IDS, 'custom'] as const;
 export type Wording = (typeof WORDINGS)[number];
 
 export const CHANNELS = ['whatsapp', 'email'] as const;
@@ -42,7 +47,7 @@ export interface Message {
   wording: Wording;
   /** The session, due, payment, post or test that it tells of. For a custom text, its command. */
   sourceId: Id;
-  /** Counts up each time the same recipient is told again about the same source. */
+  /** Tells apart the times that a recipient hears about one source. It fits a 32-bit integer. */
   revision: number;
   /** The class's day on an alert, and otherwise the day it was queued. */
   date: Day;
@@ -57,7 +62,7 @@ export interface Message {
   body: string | null;
   status: (typeof MESSAGE_STATUSES)[number];
   attempts: number;
-  /** Why the last email attempt failed. */
+  /** Why the last email attempt failed: one of `EMAIL_FAULTS`. */
   error: string | null;
   /** An email is not attempted before this. */
   sendAfter: Instant;
@@ -80,7 +85,7 @@ export interface Post {
 }
 
 export interface Template {
-  id: Exclude<Wording, 'custom'>;
+  id: TemplateId;
   /** Null is the default text in the institute's language. */
   text: string | null;
 }
