@@ -20,9 +20,11 @@ import {
   type Money,
   type Month,
 } from '../core';
+import { enrolmentsIn, lastsUntil } from '../people/roster';
 import type { Enrolment } from '../people/rows';
 import { dueDateOf, GRACE_DAYS, issueDue } from './dues';
-import { waiveRest } from './reductions';
+import { reissueDue } from './moves';
+import { skipDue } from './reductions';
 import type { Due, Skip } from './rows';
 
 type Seat = Pick<Enrolment, 'studentId' | 'batchId'>;
@@ -36,6 +38,12 @@ export const monthlyDuesFrom = (draft: Draft, seat: Seat, month: Month): Due[] =
     .where('dues', 'studentId', seat.studentId)
     .filter((due) => due.month >= month && due.id === monthlyDueId(seat, due.month));
 
+/** Whether any spell in the batch has a day in the month. */
+export const attendsIn = (draft: Draft, { batchId, studentId }: Seat, month: Month): boolean =>
+  enrolmentsIn(draft, batchId, studentId).some(
+    (spell) => monthOf(spell.startDate) <= month && lastsUntil(spell, firstDayOf(month)),
+  );
+
 export const monthlyFeeOf = (enrolment: Enrolment, batch: Batch): Money =>
   enrolment.feeOverride ?? batch.monthlyFee ?? NO_MONEY;
 
@@ -46,42 +54,31 @@ export function proRate(fee: Money, month: Month, startDate: Day): Money {
   return shareOf(fee, countDays(startDate, lastDay), countDays(firstDayOf(month), lastDay));
 }
 
-export const covers = (skip: Skip, { studentId, batchId }: Seat): boolean =>
+export const covers = (skip: Skip, { studentId, batchId }: Pick<Skip, keyof Seat>): boolean =>
   (skip.studentId ?? studentId) === studentId && (skip.batchId ?? batchId) === batchId;
 
 export const requireBillable = (month: Month, { today }: Context, field: string): Month =>
   month > addMonths(monthOf(today), LIMITS.monthsAhead) ? refuse('tooFarAhead', field) : month;
 
+export const skipFor = (draft: Draft, seat: Seat, month: Month): Skip | undefined =>
+  draft.where('skips', 'month', month).find((skip) => covers(skip, seat));
+
 function billMonth(draft: Draft, enrolment: Enrolment, month: Month, context: Context): void {
+  const { studentId, startDate } = enrolment;
   const batch = draft.require('batches', enrolment.batchId);
-  const amount = proRate(monthlyFeeOf(enrolment, batch), month, enrolment.startDate);
+  const amount = proRate(monthlyFeeOf(enrolment, batch), month, startDate);
   if (amount === NO_MONEY) return;
 
   const id = monthlyDueId(enrolment, month);
-  const existing = draft.get('dues', id);
-  // A month that was waived only because the student left is owed again when they come back.
-  if (existing && existing.reductions.at(-1)?.kind !== 'leaving') return;
-
-  const { studentId, startDate } = enrolment;
   const dueDate = dueDateOf(month);
   const payBy = startDate > dueDate ? addDays(startDate, GRACE_DAYS) : dueDate;
-  const due = issueDue(
-    draft,
-    {
-      id,
-      studentId,
-      enrolmentId: enrolment.id,
-      kind: 'monthly',
-      label: batch.name,
-      month,
-      amount,
-      dueDate,
-      payBy,
-    },
-    context,
-  );
-  const skip = draft.where('skips', 'month', month).find((it) => covers(it, enrolment));
-  if (skip) waiveRest(draft, due, { kind: 'skip', reason: skip.reason, by: skip.createdBy }, context);
+  const terms = { enrolmentId: enrolment.id, label: batch.name, amount, payBy };
+  const existing = draft.get('dues', id);
+  if (!existing) issueDue(draft, { id, studentId, kind: 'monthly', month, dueDate, ...terms }, context);
+  else if (!reissueDue(draft, existing, terms)) return;
+
+  const skip = skipFor(draft, enrolment, month);
+  if (skip) skipDue(draft, draft.require('dues', id), skip, context);
 }
 
 /** The one generator of monthly dues. It stores the enrolment with how far it has got, so a free month stays free. */

@@ -24,6 +24,10 @@ export const dueDateOf = (month: Month): Day => `${month}-10`;
 export const isOpen = ({ status }: Due): boolean => status === 'pending' || status === 'partial';
 export const isOverdue = (due: Due, today: Day): boolean => isOpen(due) && due.payBy < today;
 export const expectedOf = (due: Due): Money => (due.status === 'waived' ? NO_MONEY : due.amount);
+/** Before any reduction. */
+export const billedOf = (due: Due): Money =>
+  sumMoney([expectedOf(due), ...due.reductions.map(({ amount }) => amount)]);
+export const isPayableOnJoining = (due: Due): boolean => due.kind === 'monthly' && due.payBy > due.dueDate;
 export const remainingOf = (due: Due): Money =>
   isOpen(due) ? subtractMoney(due.amount, due.paid) : NO_MONEY;
 
@@ -31,8 +35,11 @@ export const remainingOf = (due: Due): Money =>
 export const openDuesOf = (source: Book | Reader, studentId: Id): Due[] =>
   sortBy(read(source).where('dues', 'studentId', studentId).filter(isOpen), ['dueDate', 'createdAt', 'id']);
 
+export const remainingOfAll = (openDues: readonly Due[]): Money =>
+  subtractMoney(sumMoney(openDues.map((due) => due.amount)), sumMoney(openDues.map((due) => due.paid)));
+
 export const outstandingOf = (source: Book | Reader, studentId: Id): Money =>
-  sumMoney(openDuesOf(source, studentId).map(remainingOf));
+  remainingOfAll(openDuesOf(source, studentId));
 
 export type NewDue = Pick<
   Due,

@@ -31,8 +31,5 @@ export const feeProblems = {
     en: `Choose at most ${LIMITS.monthsAhead} months ahead.`,
     hi: `ज़्यादा से ज़्यादा ${LIMITS.monthsAhead} महीने आगे तक चुनें।`,
   },
-  skipBegun: {
-    en: 'This month has begun, so its skip cannot be taken back.',
-    hi: 'यह महीना शुरू हो चुका है, इसलिए इसकी छूट वापस नहीं हो सकती।',
-  },
+  alreadySkipped: { en: 'This month is already skipped.', hi: 'इस महीने की फ़ीस पहले से माफ़ है।' },
 } satisfies ProblemTexts;

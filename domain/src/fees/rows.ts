@@ -14,6 +14,8 @@ export interface Signature {
 export interface Reduction extends Signature {
   kind: 'concession' | 'waiver' | 'skip' | 'move' | 'leaving';
   amount: Money;
+  /** On a move's credit for a whole month: the old batch's due, which now pays for the new batch. */
+  carries?: Id;
 }
 
 export interface Due {

@@ -5,7 +5,6 @@ import {
   addMonths,
   dayOf,
   deriveId,
-  firstDayOf,
   later,
   LIMITS,
   monthOf,
@@ -17,8 +16,10 @@ import {
   type Money,
   type Month,
 } from '../core';
-import { billEnrolment, monthlyDuesFrom, requireBillable } from '../fees/billing';
-import { creditUnusedDays, waiveRest } from '../fees/reductions';
+import { attendsIn, billEnrolment, monthlyDueId, monthlyDuesFrom, requireBillable } from '../fees/billing';
+import { isOpen } from '../fees/dues';
+import { creditUnusedDays, settleCredit } from '../fees/moves';
+import { waiveMonth, withCarried } from '../fees/reductions';
 import { enrolmentsIn, lastsUntil } from './roster';
 import type { Enrolment, Student } from './rows';
 
@@ -80,20 +81,12 @@ function setLastDay(
   return billEnrolment(draft, { ...enrolment, endDate }, billThrough, context);
 }
 
-/** The month of leaving stays owed. Later months that nobody has paid for are waived. */
+/** The month of leaving stays owed. What is unpaid of later months is waived. */
 export function endEnrolment(draft: Draft, enrolment: Enrolment, lastDay: Day, context: Context): void {
   if (enrolment.endDate !== null && enrolment.endDate <= lastDay) return;
   setLastDay(draft, enrolment, lastDay, monthOf(context.today), context);
-  const neverBegan = lastDay < enrolment.startDate;
-  const firstFree = neverBegan ? monthOf(enrolment.startDate) : addMonths(monthOf(lastDay), 1);
-  const otherSpells = enrolmentsIn(draft, enrolment.batchId, enrolment.studentId).filter(
-    ({ id }) => id !== enrolment.id,
-  );
-  for (const due of monthlyDuesFrom(draft, enrolment, firstFree)) {
-    const attended = otherSpells.some(
-      (it) => monthOf(it.startDate) <= due.month && lastsUntil(it, firstDayOf(due.month)),
-    );
-    if (due.status === 'pending' && !attended) waiveRest(draft, due, { kind: 'leaving' }, context);
+  for (const due of monthlyDuesFrom(draft, enrolment, monthOf(later(lastDay, enrolment.startDate)))) {
+    if (!attendsIn(draft, enrolment, due.month)) waiveMonth(draft, due, { kind: 'leaving' }, context);
   }
 }
 
@@ -104,19 +97,31 @@ export function moveEnrolment(
   to: Pick<Admission, 'batchId' | 'startDate' | 'feeOverride'>,
   context: Context,
 ): void {
+  const { studentId } = old;
   const firstMonth = requireBillable(monthOf(to.startDate), context, 'startDate');
-  setLastDay(draft, old, addDays(to.startDate, -1), monthOf(context.today), context);
   // A month that the two batches share is billed now, or there would be nothing to credit.
-  if (to.startDate > firstDayOf(firstMonth))
-    billEnrolment(draft, draft.require('enrolments', old.id), firstMonth, context);
+  const lastDay = addDays(to.startDate, -1);
+  const billThrough = monthOf(lastDay) === firstMonth ? later(lastDay, context.today) : context.today;
+  setLastDay(draft, old, lastDay, monthOf(billThrough), context);
 
-  const overlapping = monthlyDuesFrom(draft, old, firstMonth);
-  const billedBefore = new Set(draft.where('dues', 'studentId', old.studentId));
-  const moved = enrol(draft, { studentId: old.studentId, ...to }, context);
-  billEnrolment(draft, moved, overlapping.map((due) => due.month).reduce(later, ''), context);
-  for (const due of monthlyDuesFrom(draft, moved, firstMonth)) {
-    const oldDue = overlapping.find(({ month }) => month === due.month);
-    if (oldDue && !billedBefore.has(due))
-      creditUnusedDays(draft, due, { oldDue, oldStart: old.startDate, movedOn: to.startDate }, context);
+  const overlaps = monthlyDuesFrom(draft, old, firstMonth).map((oldDue) => {
+    const { id, month } = oldDue;
+    const newId = monthlyDueId({ studentId, ...to }, month);
+    const shared = attendsIn(draft, old, month);
+    if (shared) settleCredit(draft, oldDue);
+    // Going back to the batch whose due this one stands on undoes the first move.
+    else if (withCarried(draft, oldDue).some((due) => due.id === newId))
+      waiveMonth(draft, oldDue, { kind: 'leaving' }, context);
+    return { id, month, newId, shared, billedBefore: draft.get('dues', newId) };
+  });
+
+  const moved = enrol(draft, { studentId, ...to }, context);
+  billEnrolment(draft, moved, overlaps.map(({ month }) => month).reduce(later, ''), context);
+
+  for (const { id, newId, shared, billedBefore } of overlaps) {
+    const [oldDue, due] = [draft.require('dues', id), draft.get('dues', newId)];
+    if (due && due !== billedBefore && isOpen(due))
+      creditUnusedDays(draft, due, oldDue, shared ? to.startDate : null, context);
+    else if (!shared) waiveMonth(draft, oldDue, { kind: 'leaving' }, context);
   }
 }

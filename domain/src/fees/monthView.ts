@@ -1,0 +1,77 @@
+import {
+  addTo,
+  NO_MONEY,
+  read,
+  subtractMoney,
+  type Book,
+  type Day,
+  type Id,
+  type Money,
+  type Month,
+} from '../core';
+import type { Student } from '../people/rows';
+import { expectedOf, isOpen, remainingOf, remainingOfAll } from './dues';
+import { emptyMonthTotal } from './monthTotals';
+import type { Due } from './rows';
+
+export const FEE_FIGURES = ['expected', 'collected', 'pending', 'received', 'older'] as const;
+export type FeeFigure = (typeof FEE_FIGURES)[number];
+export type DueFigure = Exclude<FeeFigure, 'received'>;
+
+const COUNTS_IN: Record<DueFigure, (due: Due, month: Month) => boolean> = {
+  expected: (due, month) => due.month === month && due.status !== 'waived',
+  collected: (due, month) => due.month === month && due.paid !== NO_MONEY,
+  pending: (due, month) => due.month === month && isOpen(due),
+  older: (due, month) => isOpen(due) && due.month < month,
+};
+
+/** What one due adds to each figure. */
+export const SHARE_IN: Record<DueFigure, (due: Due) => Money> = {
+  expected: expectedOf,
+  collected: (due) => due.paid,
+  pending: remainingOf,
+  older: remainingOf,
+};
+
+export const duesBehind = (book: Book, month: Month, figure: DueFigure): Due[] =>
+  read(book)
+    .all('dues')
+    .filter((due) => COUNTS_IN[figure](due, month));
+
+/** Right for any month on a phone, which holds every month's totals and every open due. */
+export function monthFigures(book: Book, month: Month): Record<FeeFigure, Money> {
+  const { expected, collected, received } = book.monthTotals.get(month) ?? emptyMonthTotal(month);
+  const older = remainingOfAll(duesBehind(book, month, 'older'));
+  return { expected, collected, pending: subtractMoney(expected, collected), received, older };
+}
+
+export interface Debtor {
+  student: Student;
+  /** Open, and of the month or before it. */
+  dues: Due[];
+  /** The earliest day by which one of them was to be paid. */
+  payBy: Day;
+}
+
+/** Those who have owed longest come first. Sums are left to the few rows that are on the screen. */
+export function debtorsOf(book: Book, month: Month): Debtor[] {
+  const owed = new Map<Id, Due[]>();
+  for (const due of book.dues.values())
+    if (isOpen(due) && due.month <= month) addTo(owed, due.studentId, due);
+
+  const ranked: (Debtor & { rank: string })[] = [];
+  for (const [studentId, dues] of owed) {
+    const student = book.students.get(studentId);
+    const { payBy } = dues.reduce((a, b) => (b.payBy < a.payBy ? b : a));
+    if (student) ranked.push({ student, dues, payBy, rank: payBy + student.name.toLowerCase() });
+  }
+  return ranked.sort((a, b) => (a.rank < b.rank ? -1 : Number(a.rank > b.rank)));
+}
+
+/** Enrolments that the monthly job has not reached, as after downtime or on a phone that is offline. */
+export function countUnbilled(book: Book, month: Month): number {
+  let count = 0;
+  for (const { nextBillMonth } of book.enrolments.values())
+    if (nextBillMonth && nextBillMonth <= month) count++;
+  return count;
+}
