@@ -22,3 +22,15 @@ export class Refusal extends Error {
 export function refuse(code: ProblemCode, field?: string, values?: Problem['values']): never {
   throw new Refusal({ code, ...(field && { field }), ...(values && { values }) });
 }
+
+/** Turns a refusal into a value. Any other error is a fault, and goes on up. */
+export function attempt<Value>(
+  work: () => Value,
+): { ok: true; value: Value } | { ok: false; problem: Problem } {
+  try {
+    return { ok: true, value: work() };
+  } catch (error) {
+    if (error instanceof Refusal) return { ok: false, problem: error.problem };
+    throw error;
+  }
+}

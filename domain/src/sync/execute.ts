@@ -2,10 +2,10 @@ import type { z } from 'zod';
 import { keepTallies } from '../classes/tallies';
 import {
   applyChanges,
+  attempt,
   combine,
   dayOf,
   Draft,
-  Refusal,
   type Actor,
   type Book,
   type Changes,
@@ -57,12 +57,8 @@ export function planRule<Schema extends z.ZodType>(
     needs: combine({ institutes: [{}] }, rule.needs(parsed.data, context)),
     run(rows) {
       const draft = new Draft(rows);
-      try {
-        rule.run(draft, parsed.data, context);
-      } catch (error) {
-        if (error instanceof Refusal) return { ok: false, problem: error.problem };
-        throw error;
-      }
+      const result = attempt(() => rule.run(draft, parsed.data, context));
+      if (!result.ok) return result;
       keepTallies(draft);
       keepMonthTotals(draft);
       return { ok: true, changes: draft.changes() };
