@@ -33,7 +33,7 @@ import {
 import { monthlyDueId } from '../fees/billing';
 import { dueDateOf, issueDue, remainingOf } from '../fees/dues';
 import { enterPayment } from '../fees/payments';
-import { issueOpeningBalance } from '../fees/plans';
+import { issueOpeningBalance } from '../fees/charges';
 import { reduceDue } from '../fees/reductions';
 import { OPEN_STATUSES, type Due } from '../fees/rows';
 import { enrol } from '../people/enrolling';
