@@ -1,0 +1,106 @@
+import { isProblemCode, Refusal, type ErrorReply, type Problem, type ProblemCode } from '@takhti/domain';
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+const TIMEOUT_MS = 20_000;
+/** For a whole working set or a spreadsheet, over a poor connection. */
+export const LONG_TIMEOUT_MS = 180_000;
+
+export interface ApiOptions {
+  baseURL: string;
+  /** Carries requests in place of the platform's own HTTP. */
+  adapter?: AxiosAdapter;
+  token(): string | null;
+  /** Hears of every failure, with the token that the request bore. */
+  onProblem(problem: Problem, token: string | null): Promise<void>;
+}
+
+const PROXY_PROBLEMS: Record<number, ProblemCode> = {
+  413: 'tooLarge',
+  429: 'tooFast',
+  511: 'needsConnection',
+};
+
+const hasType = ({ headers }: AxiosResponse, type: string) => String(headers['content-type']).includes(type);
+
+function statedProblem({ data, config }: AxiosResponse): Problem | undefined {
+  try {
+    const reply: ErrorReply =
+      config.responseType === 'arraybuffer' ? JSON.parse(new TextDecoder().decode(data)) : data;
+    return isProblemCode(reply.problem.code) ? reply.problem : { code: 'invalid' };
+  } catch {
+    return undefined;
+  }
+}
+
+function problemIn(response: AxiosResponse | undefined): Problem {
+  if (!response) return { code: 'needsConnection' };
+  const { status } = response;
+  const stated = statedProblem(response);
+  if (stated) return stated;
+  // A Wi-Fi login page may answer 401 too, and must sign nobody out.
+  if (status === 401 && !hasType(response, 'html')) return { code: 'signedOut' };
+  return { code: PROXY_PROBLEMS[status] ?? (status >= 500 ? 'serverFault' : 'needsConnection') };
+}
+
+export class ApiFailure extends Refusal {
+  readonly status: number | undefined;
+
+  constructor(response: AxiosResponse | undefined) {
+    super(problemIn(response));
+    this.status = response?.status;
+  }
+}
+
+/** Every call resolves to the server's own answer or throws an `ApiFailure`. */
+export function createApi({ baseURL, adapter, token, onProblem }: ApiOptions) {
+  const http = axios.create({
+    baseURL,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    ...(adapter && { adapter }),
+  });
+
+  async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+    const bearer = token();
+    const headers = { ...config.headers, ...(bearer && { Authorization: `Bearer ${bearer}` }) };
+    const response = await http.request<Reply>({ ...config, headers }).catch(() => undefined);
+    if (response && isAnswer(response)) return response.data;
+    const failure = new ApiFailure(response);
+    await onProblem(failure.problem, bearer);
+    throw failure;
+  }
+
+  return {
+    request,
+    get: <Reply>(url: string, params?: object) => request<Reply>({ url, params }),
+    post: <Reply>(url: string, data?: object, params?: object) =>
+      request<Reply>({ method: 'post', url, data, params }),
+    delete: <Reply>(url: string, data?: object) => request<Reply>({ method: 'delete', url, data }),
+    /** Posts a file as the request's whole body. */
+    upload: <Reply>(url: string, bytes: Uint8Array, params?: object) =>
+      request<Reply>({
+        method: 'post',
+        url,
+        params,
+        // axios sends the whole buffer behind a view.
+        data: new Uint8Array(bytes).buffer,
+        headers: { 'Content-Type': 'application/octet-stream' },
+        timeout: LONG_TIMEOUT_MS,
+      }),
+    download: async (url: string, params?: object) =>
+      new Uint8Array(
+        await request<ArrayBuffer>({ url, params, responseType: 'arraybuffer', timeout: LONG_TIMEOUT_MS }),
+      ),
+  };
+}
+
+export type Api = ReturnType<typeof createApi>;
+
+/** A captive portal answers 200 with a page of its own, and axios leaves JSON that was cut short as text. */
+function isAnswer(response: AxiosResponse): boolean {
+  const { status, data } = response;
+  return (
+    status === 204 ||
+    (status >= 200 && status < 300 && typeof data === 'object' && !hasType(response, 'html'))
+  );
+}

@@ -1,0 +1,3 @@
+export { endpointsOf, type Endpoints, type NewInstitute } from './endpoints';
+export { createApi, type Api } from './http';
+export { attempt, type Failure, type Result } from './result';

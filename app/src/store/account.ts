@@ -1,0 +1,66 @@
+import { refuse, type Account } from '@takhti/domain';
+import { attempt, type NewInstitute } from '../api';
+import { accountLearnt, signedOut } from './actions';
+import type { Parts } from './parts';
+
+export function createAccount({ store, server, outbox, checkpoint }: Parts) {
+  async function learn(ask: () => Promise<Account>): Promise<Account> {
+    const { token } = store.getState().session;
+    const account = await ask();
+    if (!token || token !== store.getState().session.token) refuse('signedOut');
+    store.dispatch(accountLearnt({ ...account, token }));
+    await checkpoint();
+    return account;
+  }
+
+  /** Drops the token and the cache. The outbox stays in storage for the same user's return. */
+  async function forget() {
+    store.dispatch(signedOut());
+    await checkpoint();
+  }
+
+  async function destroy(request: () => Promise<unknown>) {
+    const { items } = store.getState().outbox;
+    await request();
+    await attempt(() => outbox.remove(items));
+    await forget();
+  }
+
+  const refresh = () => attempt(() => learn(server.account));
+
+  return {
+    forget,
+    /** Asks who the user is now, which also takes up an invite. */
+    refresh,
+
+    signIn: (idToken: string) =>
+      attempt(async () => {
+        store.dispatch(accountLearnt(await server.signIn(idToken)));
+        await outbox.load();
+        await checkpoint();
+      }),
+
+    /** Works offline too. The server then ends the session once it has long been unused. */
+    signOut: () =>
+      attempt(async () => {
+        await Promise.all([attempt(server.signOut), forget()]);
+      }),
+
+    async createInstitute(form: NewInstitute) {
+      const result = await attempt(() => learn(() => server.createInstitute(form)));
+      // An earlier try got through, and its reply was lost.
+      return !result.ok && result.problem.code === 'alreadyInInstitute' ? refresh() : result;
+    },
+
+    leaveInstitute: () =>
+      attempt(() =>
+        learn(async () => {
+          await server.leaveInstitute();
+          return { user: store.getState().session.user ?? refuse('signedOut'), member: null };
+        }),
+      ),
+
+    deleteAccount: () => attempt(() => destroy(server.deleteAccount)),
+    deleteInstitute: (name: string) => attempt(() => destroy(() => server.deleteInstitute(name))),
+  };
+}

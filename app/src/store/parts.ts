@@ -1,0 +1,14 @@
+import type { Endpoints } from '../api';
+import type { Clock } from './clock';
+import type { Outbox } from './outbox';
+import type { Store } from './store';
+
+/** What signing in, syncing and saving all work with. */
+export interface Parts {
+  store: Store;
+  server: Endpoints;
+  outbox: Outbox;
+  clock: Clock;
+  /** Writes whatever has changed to storage. */
+  checkpoint(): Promise<void>;
+}
