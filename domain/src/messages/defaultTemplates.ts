@@ -1,5 +1,5 @@
 import type { Language } from '../core';
-import type { TemplateId } from './rows';
+import type { TemplateId, Wording } from './rows';
 
 const signed = (...lines: string[]) => [...lines, '– {institute}'].join('\n');
 
@@ -83,4 +83,9 @@ export const MESSAGE_WORDS: Record<Language, typeof en> = {
     total: 'कुल',
     pendingNumber: 'नंबर मिलना बाक़ी',
   },
+};
+
+export const EMAIL_SUBJECTS: Record<Language, Record<Wording, string>> = {
+  en: { absent: 'Absent from class', correction: 'Attendance corrected', late: 'Late to class', receipt: 'Fee receipt', reminder: 'Fee reminder', notice: 'Notice', homework: 'Homework', result: 'Test result', custom: 'Message' },
+  hi: { absent: 'कक्षा में अनुपस्थित', correction: 'हाज़िरी में सुधार', late: 'कक्षा में देरी', receipt: 'फ़ीस की रसीद', reminder: 'फ़ीस बाक़ी', notice: 'सूचना', homework: 'होमवर्क', result: 'टेस्ट का परिणाम', custom: 'संदेश' },
 };

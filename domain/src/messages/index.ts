@@ -7,6 +7,7 @@ import { saveTemplate } from './templates';
 
 export { ALERT_HOLD_MS } from './alerts';
 export { DEFAULT_TEMPLATES } from './defaultTemplates';
+export * from './email';
 export { asSent } from './handOver';
 export { messageForm } from './onRequest';
 export { postForm } from './posts';
