@@ -24,6 +24,7 @@ import {
   type Draft,
   type Money,
 } from '../core';
+import type { Institute } from '../institute/rows';
 import { instituteOf } from '../institute/settings';
 import { queueMessages, withdrawAbout } from '../messages/queueing';
 import { accounts, studentAccounts, UNBILLED_MONTHS } from './accounts';
@@ -34,6 +35,14 @@ import { OPEN_STATUSES, PAYMENT_MODES, type Allocation, type Due, type Payment }
 export const receiptYearOf = (paymentDate: Day): number => Number(paymentDate.slice(0, 4));
 export const formatReceiptNo = (year: number, serial: number): string =>
   `R-${year}-${String(serial).padStart(4, '0')}`;
+
+/** The line under the institute's name on a letterhead. */
+export const contactLineOf = ({
+  address,
+  city,
+  phone,
+}: Pick<Institute, 'address' | 'city' | 'phone'>): string =>
+  [address, city, phone && formatPhone(phone)].filter(Boolean).join(' · ');
 
 /** What an amount clears, taking the dues in the order given. */
 export function allocate(dues: readonly Due[], amount: Money): Allocation[] {
@@ -76,8 +85,7 @@ export function enterPayment(
   { actor, at }: Context,
 ): Payment {
   const student = draft.require('students', payment.studentId);
-  const { name, address, city, phone } = instituteOf(draft);
-  const contact = [address, city, phone && formatPhone(phone)].filter(Boolean).join(' · ');
+  const institute = instituteOf(draft);
   const allocations = allocate(dues, payment.amount);
   moveAllocations(draft, allocations, addMoney);
   return draft.put('payments', {
@@ -85,7 +93,12 @@ export function enterPayment(
     receiptNo: null,
     allocations,
     balanceAfter: outstandingOf(draft, student.id),
-    heading: { institute: name, contact, student: student.name, parent: student.parentName },
+    heading: {
+      institute: institute.name,
+      contact: contactLineOf(institute),
+      student: student.name,
+      parent: student.parentName,
+    },
     voided: null,
     createdBy: actor.memberId,
     createdAt: at,
