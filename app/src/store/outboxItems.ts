@@ -19,7 +19,7 @@ export const idOf = (item: OutboxItem): Id => item.command.id;
 
 /** What a person would count as one thing: a sheet is one, however often it was saved. */
 export const subjectOf = (command: Command): Id =>
-  command.type === 'sheet.save' ? sessionIdOf(command.payload) : command.id;
+  command.type === 'sheet.save' || command.type === 'sheet.undo' ? sessionIdOf(command.payload) : command.id;
 
 /**
  * The id under which an item goes again. The server remembers a refusal, so a refused one needs another

@@ -1,7 +1,7 @@
 type Atom = string | number | boolean | null;
 
 /** An atom's index, or a shape's index followed by the values of its keys. */
-type Node = number | [shape: number, ...values: Node[]];
+type Node = number | Node[];
 
 /** JSON data in which each list of keys and each repeated value is stored once. */
 export interface Packed {
@@ -57,7 +57,7 @@ export function unpack({ atoms, shapes, root }: Packed): unknown {
   function valueOf(node: Node): unknown {
     if (typeof node === 'number') return atoms[node];
     if (node[0] === ARRAY) return node.slice(1).map(valueOf);
-    const keys = keyLists[node[0]]!;
+    const keys = keyLists[node[0] as number]!;
     const record: Record<string, unknown> = {};
     for (let index = 0; index < keys.length; index++) record[keys[index]!] = valueOf(node[index + 1]!);
     return record;

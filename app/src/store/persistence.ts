@@ -69,7 +69,8 @@ export function createPersistence() {
         removeItem: (name: string) => storage.removeItem(name),
       },
     };
-    return persistReducer(config, reducer);
+    // redux-persist's types predate Redux 5.
+    return persistReducer(config, reducer) as unknown as Reducer<State>;
   }
 
   async function writeAll() {

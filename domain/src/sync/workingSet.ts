@@ -4,6 +4,7 @@ import { WAITING_STATUSES } from '../messages/rows';
 
 export const RECENT_DAYS = 35;
 export const QUEUE_HEAD = 1500;
+const NEWEST_MESSAGES = 200;
 const HANDLED_DAYS = 2;
 const HANDLED_MESSAGES = 400;
 const BACKDATED_PAYMENT_DAYS = 7;
@@ -50,6 +51,11 @@ export function workingSet(today: Day): Selection {
       messages: [
         // By kind puts absences first, and by address keeps a family's rows together.
         { status: WAITING_STATUSES, top: { count: QUEUE_HEAD, by: ['kind', 'to', 'id'] } },
+        // What was queued a moment ago is held even behind a long queue.
+        {
+          status: WAITING_STATUSES,
+          top: { count: NEWEST_MESSAGES, by: ['createdAt', 'id'], descending: true },
+        },
         {
           handledAt: { from: daysAgo(HANDLED_DAYS) },
           top: { count: HANDLED_MESSAGES, by: ['handledAt', 'id'], descending: true },
