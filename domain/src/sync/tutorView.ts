@@ -1,7 +1,6 @@
-import { among, type Field, type Id, type Selection, type TableName } from '../core';
-import type { MessageKind } from '../messages/rows';
-
-const TEACHING_KINDS: MessageKind[] = ['absence_alert', 'notice', 'homework', 'report'];
+import { union, xor } from 'es-toolkit';
+import { among, type Changes, type Field, type Id, type Row, type Selection, type TableName } from '../core';
+import { TEACHING_KINDS } from '../messages/rows';
 
 /** The only rows that a tutor is ever sent. */
 export function tutorRows(memberId: Id): Selection {
@@ -24,6 +23,24 @@ export function tutorRows(memberId: Id): Selection {
     templates: [{ id: ['absent', 'late', 'correction', 'notice', 'homework', 'result'] }],
     messages: [{ batchId: theirs, kind: TEACHING_KINDS }],
   };
+}
+
+/** The tutors for whom unchanged rows come into view or leave it, and who must start afresh. Null is all. */
+export function tutorsWithNewScope({ batches = [], members = [] }: Changes): Id[] | null {
+  const isOwner = (member?: Row<'members'>) => member?.role === 'owner' && member.status === 'active';
+  if (members.some(({ before, after }) => isOwner(before) && !isOwner(after))) return null;
+  return batches.flatMap(({ before, after }) => {
+    const [were, are] = [before?.tutorIds ?? [], after?.tutorIds ?? []];
+    return xor(were, are).length ? union(were, are) : [];
+  });
+}
+
+/** The batches whose tutors hear that a row was deleted. Null is every tutor. */
+export function batchesToldOfRemoval(table: TableName, row: Row<TableName>): Id[] | null {
+  if (!TUTOR_FIELDS[table] || ('wording' in row && !TEACHING_KINDS.includes(row.kind))) return [];
+  if ('batchIds' in row) return row.batchIds;
+  if ('batchId' in row && row.batchId) return [row.batchId];
+  return table === 'holidays' ? null : [];
 }
 
 /** The only fields of those rows. A new field stays with owners until it is listed here. */
@@ -78,6 +95,8 @@ export const TUTOR_FIELDS: { [Name in TableName]?: Field<Name>[] } = {
     'cancelledBy',
     'marks',
     'updatedAt',
+    'markedBy',
+    'soleSaveId',
     'present',
     'absent',
     'late',

@@ -39,8 +39,9 @@ export type CommandEnvelope = z.output<typeof commandEnvelope>;
 
 export const cursorField = z.string().max(LIMITS.lineLength);
 
-export const pushRequest = z.object({
-  since: cursorField.optional(),
+export const pullRequest = z.object({ since: cursorField.optional() });
+
+export const pushRequest = pullRequest.extend({
   commands: z.array(commandEnvelope).max(LIMITS.commandsPerPush, says('tooMany')),
 });
 
@@ -62,6 +63,14 @@ export interface PullReply {
 /** With what changed since the push's cursor, so that a row never vanishes between outbox and cache. */
 export interface PushReply extends PullReply {
   verdicts: Verdict[];
+}
+
+/** The other fields are the payment form's, and are judged as the command's payload. */
+export const paymentRequest = commandEnvelope.pick({ id: true, at: true }).partial({ at: true }).loose();
+
+export interface PaymentReply {
+  id: Id;
+  receiptNo: string;
 }
 
 /** The body of every answer that is not a 2xx. */

@@ -1,0 +1,16 @@
+import type { Changes, Id } from '@takhti/domain';
+import type { ServerContext } from '../context';
+
+/**
+ * Scheduled work, done one institute at a time. What is due is read from the rows and the clock every minute,
+ * so a job that failed, or was missed while the server was down, is simply found again.
+ */
+export interface Job {
+  name: string;
+  /** The institutes that have this work to do now. */
+  due(context: ServerContext): Promise<Id[]>;
+  /** May run twice, and in two processes at once. */
+  run(context: ServerContext, instituteId: Id): Promise<unknown>;
+  /** Whether a committed write should start it without waiting for the next minute. */
+  wakesOn?(changes: Changes, context: ServerContext): boolean;
+}

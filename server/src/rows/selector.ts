@@ -1,0 +1,145 @@
+import {
+  TUTOR_FIELDS,
+  tutorRows,
+  type Condition,
+  type Id,
+  type Link,
+  type Membership,
+  type Selection,
+  type TableName,
+} from '@takhti/domain';
+import type { Statement } from '../db/statement';
+import { childrenOf } from './children';
+import { columnOf, layoutOf, rowColumnsOf, tableOf, toDomain, type ColumnLayout } from './layout';
+
+/** A member, or the server itself, which sees all that an owner does. */
+export type Viewer = Membership | { instituteId: Id; id?: undefined; role?: undefined };
+
+interface AnyClause {
+  top?: { count: number; by: string[]; descending?: true };
+}
+
+/** The SQL twin of the domain's `select`. For a tutor it selects from within their allow-list. */
+export class Selector {
+  private readonly steps = new Map<TableName, string>();
+
+  private constructor(
+    private readonly statement: Statement,
+    /** The institute's id, as a bound value. */
+    readonly institute: string,
+    private readonly selection: Selection,
+    private readonly allowed?: Selector,
+  ) {}
+
+  static for(statement: Statement, viewer: Viewer, selection: Selection): Selector {
+    const institute = statement.bind(viewer.instituteId, 'uuid');
+    const seesAll = viewer.id === undefined || viewer.role === 'owner';
+    const allowed = seesAll ? undefined : new Selector(statement, institute, tutorRows(viewer.id));
+    return new Selector(statement, institute, selection, allowed);
+  }
+
+  takesFrom(table: TableName): boolean {
+    return this.clausesOf(table).length > 0 && (this.allowed?.takesFrom(table) ?? true);
+  }
+
+  /** The name of the step that holds a table's selected rows. */
+  taken(table: TableName): string {
+    let step = this.steps.get(table);
+    if (!step) {
+      // Joined by OR, the clauses could not each use an index of their own.
+      const parts = this.clausesOf(table).map((clause) => `(${this.matching(table, clause)})`);
+      const all = parts.join(' union all ');
+      step = this.statement.step(parts.length > 1 ? `select distinct on (id) * from (${all}) t` : all);
+      this.steps.set(table, step);
+    }
+    return step;
+  }
+
+  /** A query for the rows that meet one clause. */
+  matching(table: TableName, clause: AnyClause): string {
+    const { name, instituteColumn } = layoutOf(tableOf(table));
+    const tests = [`t.${instituteColumn} = ${this.institute}`, this.test(table, clause)];
+    if (this.allowed) tests.push(this.allowed.testAny(table));
+    return `select * from ${name} t where ${tests.join(' and ')}${this.limit(table, clause)}`;
+  }
+
+  /** A table's selected rows in the domain's shape, as JSON objects with commas between. Null for none. */
+  json(table: TableName): string {
+    const shown = (field: string) => !this.allowed || TUTOR_FIELDS[table]?.some((it) => it === field);
+    const fields = rowColumnsOf(table)
+      .filter(({ field }) => shown(field))
+      .map(({ field, name, type }) => `${toDomain(`t.${name}`, type)} as "${field}"`);
+    let source = `${this.taken(table)} t`;
+
+    const children = childrenOf(table);
+    const nested = Object.entries(children?.fields ?? {}).filter(([field]) => shown(field));
+    if (children && nested.length) {
+      fields.push('nested.*');
+      source += `, lateral (
+        select ${nested.map(([field, aggregate]) => `${aggregate} as "${field}"`).join(', ')}
+        from ${layoutOf(children.table).name} c
+        where c.institute_id = ${this.institute} and c.${children.parentColumn} = t.id) nested`;
+    }
+    return `(select string_agg(row_to_json(r)::text, ',') from (select ${fields.join(', ')} from ${source}) r)`;
+  }
+
+  private clausesOf(table: TableName): AnyClause[] {
+    return this.selection[table] ?? [];
+  }
+
+  private testAny(table: TableName): string {
+    const tests = this.clausesOf(table).map((clause) => this.test(table, clause));
+    return `(${tests.join(' or ') || 'false'})`;
+  }
+
+  private test(table: TableName, { top: _, ...conditions }: AnyClause): string {
+    const tests = Object.entries<Condition>(conditions).map(([field, condition]) =>
+      this.condition(columnOf(table, field), condition),
+    );
+    return tests.join(' and ') || 'true';
+  }
+
+  private condition({ name, type, definition }: ColumnLayout, condition: Condition): string {
+    const column = `t.${name}`;
+    const isList = type.endsWith('[]');
+    if ('length' in condition) {
+      const values = condition.filter((value) => value !== null);
+      if (isList) return `${column} && ${this.statement.bind(values, type)}`;
+      // One value is the usual case, and lets the planner count on a single row.
+      const test =
+        values.length === 1
+          ? `${column} = ${this.statement.bind(values[0], type)}`
+          : `${column} = any(${this.statement.bind(values, `${type}[]`)})`;
+      return values.length < condition.length ? `(${test} or ${column} is null)` : test;
+    }
+    if ('among' in condition) {
+      const values = this.valuesOf(condition.among);
+      if (!values) return 'false';
+      return isList ? `${column} && array(${values})` : `${column} in (${values})`;
+    }
+    if ('fromLeast' in condition) {
+      const values = this.valuesOf(condition.fromLeast);
+      return values ? `${column} >= (select min(value) from (${values}) linked)` : 'false';
+    }
+    const bound = (operator: string, value: unknown) =>
+      value === undefined
+        ? `${column} is not null`
+        : `${column} ${operator} ${this.statement.bind(definition.mapToDriverValue(value), type)}`;
+    return `${bound('>=', condition.from)} and ${bound('<=', condition.to)}`;
+  }
+
+  private valuesOf({ table, field }: Link): string | null {
+    if (!this.takesFrom(table)) return null;
+    const { name, type } = columnOf(table, field);
+    return `select ${type.endsWith('[]') ? `unnest(${name})` : name} as value from ${this.taken(table)}`;
+  }
+
+  private limit(table: TableName, { top }: AnyClause): string {
+    if (!top) return '';
+    const order = top.by.map((field) => {
+      const { name, type } = columnOf(table, field);
+      return `t.${name}${type === 'text' ? ' collate "C"' : ''}${top.descending ? ' desc' : ''}`;
+    });
+    return ` order by ${order.join(', ')} limit ${this.statement.bind(top.count, 'integer')}`;
+  }
+}
