@@ -1,11 +1,13 @@
 import { sumBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import { useTheme, type Tone } from '../theme';
+import { scriptOf, useTheme, type Tone } from '../theme';
 import { Text } from './Text';
 
 function initials(name: string) {
   const words = name.trim().split(/\s+/);
-  const ends = words.length > 1 ? [words[0], words[words.length - 1]] : words;
+  // Two Devanagari letters would read as a word.
+  const ends =
+    words.length > 1 && scriptOf(name) === 'latin' ? [words[0], words[words.length - 1]] : [words[0]];
   return ends
     .map((word = '') => [...word][0])
     .join('')

@@ -21,6 +21,8 @@ interface ChipProps extends Pick<Option<unknown>, 'label' | 'icon' | 'count'> {
   role?: 'button' | 'radio' | 'checkbox';
   /** Shows a caret, for a chip that opens a list. */
   opens?: boolean;
+  /** No side padding, for a chip that fills a grid's cell. */
+  tight?: boolean;
   'aria-label'?: string;
 }
 
@@ -31,6 +33,7 @@ export function Chip({
   selected = false,
   role = 'button',
   opens,
+  tight,
   ...control
 }: ChipProps) {
   const styles = useStyles();
@@ -43,7 +46,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       style={styles.target}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, tight && styles.tight, selected && styles.selected]}>
         {shownIcon && <Icon name={shownIcon} size={16} color={ink} />}
         <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
           {label}
@@ -122,7 +125,6 @@ const useStyles = makeStyles(({ colors, tones, radius, space, touch }) => ({
     maxWidth: 300,
     justifyContent: 'center',
     borderRadius: radius.lg,
-    outlineOffset: -2,
   },
   chip: {
     flexDirection: 'row',
@@ -136,6 +138,7 @@ const useStyles = makeStyles(({ colors, tones, radius, space, touch }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  tight: { gap: 2, paddingHorizontal: 0 },
   selected: { borderColor: tones.primary.accent, backgroundColor: tones.primary.tint },
   label: { flexShrink: 1 },
 }));

@@ -7,7 +7,7 @@ import { makeStyles, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Logo } from './Logo';
-import { useLayout } from './page';
+import { useLayout, usePageInsets } from './page';
 import { Text } from './Text';
 
 export interface HeaderProps {
@@ -25,10 +25,11 @@ export function Header({ title, subtitle, actions, brand, onBack }: HeaderProps)
   const styles = useStyles();
   const theme = useTheme();
   const { top } = useSafeAreaInsets();
+  const { paddingHorizontal } = usePageInsets();
   const { hasSidebar } = useLayout();
   return (
     <View style={[hasSidebar ? styles.flat : styles.slab, { paddingTop: top }]}>
-      <Row gap="md" style={[styles.row, hasSidebar && styles.wideRow]}>
+      <Row gap="md" style={[styles.row, { paddingHorizontal }]}>
         {onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
         {brand && !hasSidebar && <Logo size={44} />}
         <Stack gap={0} grow>
@@ -69,7 +70,6 @@ const useStyles = makeStyles(({ colors, tones, space }) => ({
     zIndex: 1,
   },
   flat: { backgroundColor: colors.card },
-  row: { minHeight: 66, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  wideRow: { paddingHorizontal: space.xl },
+  row: { minHeight: 66, paddingVertical: space.sm },
   rule: { height: 2 },
 }));

@@ -58,9 +58,10 @@ const useStyles = makeStyles(({ radius, space }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.sm,
-    padding: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
     borderRadius: radius.md,
     borderWidth: 1.5,
   },
-  main: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 10 },
+  main: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 10, paddingVertical: 6 },
 }));

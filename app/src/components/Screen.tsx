@@ -52,7 +52,12 @@ export function Screen(props: ScreenProps) {
     if (Platform.OS === 'web') navigation?.setOptions({ title: header.title });
   }, [navigation, header.title]);
 
-  const paddingHorizontal = Math.max(hasSidebar ? space.xl : space.lg, (pageWidth - WIDTHS[width]) / 2);
+  const paddingHorizontal = Math.max(
+    hasSidebar ? space.xl : space.lg,
+    safe.left,
+    safe.right,
+    (pageWidth - WIDTHS[width]) / 2,
+  );
   const covered = tabBarSpace || safe.bottom;
   const paddingTop = toolbar ? space.xs : space.lg;
   const paddingBottom = space.xl + (footer ? 0 : covered);

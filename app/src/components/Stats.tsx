@@ -3,6 +3,7 @@ import { makeStyles, useTheme, type Tone } from '../theme';
 import { Card } from './Card';
 import { Icon, IconSquare, type IconName } from './Icon';
 import { Row } from './Layout';
+import { useLayout } from './page';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,6 +16,9 @@ interface StatProps {
   caption?: string;
   onPress?: () => void;
 }
+
+/** Letters times font size that fit a third of a small phone. */
+const NARROW_ROOM = 136;
 
 /** A figure on a solid colour. `compact` fits three across a phone. */
 export function StatTile({
@@ -29,11 +33,11 @@ export function StatTile({
   const styles = useStyles();
   const { tones } = useTheme();
   const Frame = onPress ? Touchable : View;
-  const long = value.length > 8;
+  const narrow = !useLayout().wide && compact;
   return (
     <Frame
       {...(onPress && { onPress })}
-      style={[styles.tile, compact && styles.compact, { backgroundColor: tones[tone].deep }]}
+      style={[styles.tile, narrow && styles.compact, { backgroundColor: tones[tone].deep }]}
     >
       <View style={styles.moon} />
       {icon && (
@@ -48,9 +52,10 @@ export function StatTile({
         {label}
       </Text>
       <Text
-        variant={compact ? (long ? 'label' : 'subheading') : long ? 'title' : 'display'}
+        variant={narrow ? 'subheading' : 'title'}
         weight="heavy"
         color="onSolid"
+        style={narrow && { fontSize: Math.min(16, NARROW_ROOM / value.length) }}
       >
         {value}
       </Text>

@@ -6,7 +6,7 @@ const hindi = flattenObject(resources.hi);
 
 // A singular may spell its count out ("One student") in one language and not in the other.
 const placeholders = (text, key) =>
-  uniq([...text.matchAll(/{{\s*(\w+)/g)].map((match) => match[1]))
+  uniq([...String(text).matchAll(/{{\s*(\w+)/g)].map((match) => match[1]))
     .filter((name) => !(name === 'count' && key.endsWith('_one')))
     .sort();
 

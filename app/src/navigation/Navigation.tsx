@@ -9,12 +9,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { partition } from 'es-toolkit';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBoundary } from '../components';
 import { useReducedMotion, useTheme } from '../theme';
 import { routesFor, type Viewer } from './allRoutes';
 import { linkingFor } from './linking';
 import { BadgesContext, OpenRoutesContext, type Badges } from './menu';
 import type { StackParams } from './params';
+import { Scene, sceneOptions } from './Scene';
 import { Shell } from './Shell';
 import { Tabs } from './Tabs';
 
@@ -61,12 +61,10 @@ const Navigator = memo(function Navigator({ viewer }: { viewer: Viewer }) {
         onUnhandledAction={openTab}
       >
         <Stack.Navigator
-          screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+          screenOptions={{ ...sceneOptions, headerShown: false, animation: still ? 'none' : 'default' }}
           layout={({ state, children }) => <Shell state={state}>{children}</Shell>}
           screenLayout={({ navigation, children }) => (
-            <ErrorBoundary onLeave={tabs.length > 0 ? () => navigation.goBack() : undefined}>
-              {children}
-            </ErrorBoundary>
+            <Scene onLeave={tabs.length > 0 ? () => navigation.goBack() : undefined}>{children}</Scene>
           )}
         >
           {tabs.length > 0 && <Stack.Screen name="Tabs">{() => <Tabs routes={tabs} />}</Stack.Screen>}

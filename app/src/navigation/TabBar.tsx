@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, Icon, Text, Touchable, useLayout } from '../components';
-import { makeStyles, nativeDriver, useReducedMotion } from '../theme';
+import { makeStyles, nativeDriver, useReducedMotion, useTheme } from '../theme';
 import { useMenu } from './menu';
 
 const HEIGHT = 64;
@@ -24,6 +25,7 @@ export function useTabBarSpace() {
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { page } = useTheme().colors;
   const bottom = useLift();
   const still = useReducedMotion();
   const width = Math.min(useLayout().pageWidth - 2 * MARGIN, MAX_WIDTH);
@@ -45,43 +47,51 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   }, [markerAt, still, translateX]);
 
   return (
-    <View role="navigation" aria-label={t('mainMenu')} style={[styles.bar, { bottom, width }]}>
-      <Animated.View style={[styles.marker, { transform: [{ translateX }] }]} />
-      <View role="tablist" style={styles.tabs}>
-        {items.map(({ route, icon, restingIcon, label, spoken, count }) => {
-          const active = route === current;
-          const ink = active ? 'primary' : 'muted';
-          return (
-            <Touchable
-              key={route}
-              role="tab"
-              aria-selected={active}
-              aria-label={spoken}
-              onPress={() => navigation.navigate(route)}
-              style={styles.tab}
-            >
-              <View>
-                <Icon name={active ? icon : restingIcon} size={22} color={ink} />
-                <Badge count={count} style={styles.badge} />
-              </View>
-              <Text
-                variant="small"
-                weight={active ? 'bold' : 'regular'}
-                color={ink}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
+    <>
+      <LinearGradient
+        colors={[`${page}00`, page]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottom + HEIGHT + MARGIN }]}
+      />
+      <View role="navigation" aria-label={t('mainMenu')} style={[styles.bar, { bottom, width }]}>
+        <Animated.View style={[styles.marker, { transform: [{ translateX }] }]} />
+        <View role="tablist" style={styles.tabs}>
+          {items.map(({ route, icon, restingIcon, label, spoken, count }) => {
+            const active = route === current;
+            const ink = active ? 'primary' : 'muted';
+            return (
+              <Touchable
+                key={route}
+                role="tab"
+                aria-selected={active}
+                aria-label={spoken}
+                onPress={() => navigation.navigate(route)}
+                style={styles.tab}
               >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+                <View>
+                  <Icon name={active ? icon : restingIcon} size={22} color={ink} />
+                  <Badge count={count} style={styles.badge} />
+                </View>
+                <Text
+                  variant="small"
+                  weight={active ? 'bold' : 'regular'}
+                  color={ink}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.1}
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     alignSelf: 'center',

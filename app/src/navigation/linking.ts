@@ -3,6 +3,10 @@ import { Platform } from 'react-native';
 import type { NamedRoute } from './allRoutes';
 import type { StackParams } from './params';
 
+const BASE = 'app';
+
+export const addressOf = (path: string) => `/${BASE}/${path}`;
+
 const pathsOf = (routes: NamedRoute[]) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 /** Gives every screen an address under /app/. A deep link opens above the tabs, so it has a way back. */
@@ -13,7 +17,7 @@ export function linkingFor(tabs: NamedRoute[], inner: NamedRoute[]): LinkingOpti
     prefixes: [],
     config:
       tabs.length > 0
-        ? { path: 'app', initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...screens } }
-        : { path: 'app', screens },
+        ? { path: BASE, initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...screens } }
+        : { path: BASE, screens },
   };
 }

@@ -35,7 +35,7 @@ const MENU = [
 
 export type Badges = Partial<Record<RouteName, number>>;
 
-export const OpenRoutesContext = createContext<readonly { name: RouteName }[]>([]);
+export const OpenRoutesContext = createContext<readonly { name: RouteName; path: string }[]>([]);
 export const BadgesContext = createContext<Badges | undefined>(undefined);
 
 /** The entries that this viewer may open, with their words and counts. */
@@ -43,11 +43,13 @@ export function useMenu() {
   const { t } = useTranslation();
   const open = useContext(OpenRoutesContext);
   const badges = useContext(BadgesContext);
-  return MENU.filter(({ route }) => open.some(({ name }) => name === route)).map((entry) => {
+  return MENU.flatMap((entry) => {
+    const path = open.find(({ name }) => name === entry.route)?.path;
+    if (path === undefined) return [];
     const label = t(`menu.${entry.route}`);
     const count = badges?.[entry.route];
     const spoken = count ? t('menuWaiting', { label, count }) : label;
-    return { ...entry, label, count, spoken, restingIcon: `${entry.icon}-outline` as const };
+    return { ...entry, path, label, count, spoken, restingIcon: `${entry.icon}-outline` as const };
   });
 }
 

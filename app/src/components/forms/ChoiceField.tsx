@@ -1,6 +1,5 @@
 import { xor } from 'es-toolkit';
 import type { FieldValues } from 'react-hook-form';
-import { useFormat } from '../../locales';
 import { Chip, ChipRow, Chips, type Option } from '../Chips';
 import { Segments } from '../Segments';
 import { SwitchRow, type LabelledRowProps } from '../SettingsRow';
@@ -68,19 +67,6 @@ export function MultiChoiceField<Values extends FieldValues, Output>(
         </ChipRow>
       )}
     </Field>
-  );
-}
-
-const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-
-/** Holds weekday numbers, with 0 for Sunday. */
-export function WeekdaysField<Values extends FieldValues, Output>(props: BoundProps<Values, Output>) {
-  const format = useFormat();
-  return (
-    <MultiChoiceField
-      options={FROM_MONDAY.map((value) => ({ value, label: format.weekday(value) }))}
-      {...props}
-    />
   );
 }
 

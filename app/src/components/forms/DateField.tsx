@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { Field, useBinding, type BoundProps } from './Field';
 import { MomentInput } from './MomentInput';
-import type { MomentInputProps } from './momentProps';
+import type { MomentInputProps } from './moment';
 
 type Limits = Pick<MomentInputProps, 'min' | 'max'>;
 

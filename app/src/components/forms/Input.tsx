@@ -75,7 +75,7 @@ interface PickerButtonProps extends WellProps {
 export function PickerButton({ label, text, placeholder, icon, invalid, onPress }: PickerButtonProps) {
   return (
     <Touchable aria-label={`${label}: ${text || placeholder}`} onPress={onPress} style={useWell({ invalid })}>
-      {icon && <Icon name={icon} size={19} color="primary" />}
+      {icon && <Icon name={icon} size={17} color="primary" />}
       <Text color={text ? 'heading' : 'muted'} numberOfLines={2} grow>
         {text || placeholder}
       </Text>
@@ -88,7 +88,7 @@ const useStyles = makeStyles(({ colors, tones, space }) => ({
   well: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: 6,
     minHeight: 50,
     paddingHorizontal: space.md,
     borderRadius: 14,

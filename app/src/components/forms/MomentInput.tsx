@@ -2,14 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useFormat } from '../../locales';
 import { useTheme } from '../../theme';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Layout';
 import { PickerButton } from './Input';
-import type { MomentInputProps } from './momentProps';
+import { MOMENT_ICONS, useMomentText, type MomentInputProps } from './moment';
 
 // The system's pickers work in the phone's own time zone, so values go in and come out as local time.
 const noonOn = (day?: string) => (day ? new Date(`${day}T12:00:00`) : undefined);
@@ -17,12 +16,10 @@ const localText = (date: Date) => new Date(date.getTime() - date.getTimezoneOffs
 
 const MODES = {
   date: {
-    icon: 'calendar-outline',
     read: (day: string) => noonOn(day) ?? new Date(),
     write: (date: Date) => localText(date).slice(0, 10),
   },
   time: {
-    icon: 'time-outline',
     read: (time: string) => new Date(`2000-01-01T${time || '16:00'}:00`),
     write: (date: Date) => localText(date).slice(11, 16),
   },
@@ -40,10 +37,10 @@ export function MomentInput({
   invalid,
 }: MomentInputProps) {
   const { t, i18n } = useTranslation();
-  const format = useFormat();
+  const text = useMomentText(mode, value);
   const { dark, colors } = useTheme();
   const [picking, setPicking] = useState<Date>();
-  const { icon, read, write } = MODES[mode];
+  const { read, write } = MODES[mode];
   const limits = { minimumDate: noonOn(min), maximumDate: noonOn(max) };
 
   const choose = (date: Date) => {
@@ -65,9 +62,9 @@ export function MomentInput({
       <Stack grow>
         <PickerButton
           label={label}
-          icon={icon}
+          icon={MOMENT_ICONS[mode]}
           invalid={invalid}
-          text={value && (mode === 'date' ? format.day(value) : format.time(value))}
+          text={text}
           placeholder={t('choose')}
           onPress={open}
         />

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useDialog } from '../DialogProvider';
 
 /**
@@ -26,6 +27,13 @@ export function useLeaveGuard(state: boolean | { isDirty: boolean; isSubmitting:
   usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
     if (allowed.current || (await ask())) navigation.dispatch(data.action);
   });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isDirty) return;
+    const warn = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
+  }, [isDirty]);
 
   return useCallback(() => {
     allowed.current = true;

@@ -1,3 +1,5 @@
+import { useFormat } from '../../locales';
+
 export interface MomentInputProps {
   mode: 'date' | 'time';
   /** The spoken name. */
@@ -10,4 +12,11 @@ export interface MomentInputProps {
   max?: string;
   clearable?: boolean;
   invalid?: boolean;
+}
+
+export const MOMENT_ICONS = { date: 'calendar-outline', time: 'time-outline' } as const;
+
+export function useMomentText(mode: MomentInputProps['mode'], value: string) {
+  const format = useFormat();
+  return value && (mode === 'date' ? format.day(value) : format.time(value));
 }
