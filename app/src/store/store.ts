@@ -27,20 +27,21 @@ export async function openStore({ storage, secrets }: Pick<Ports, 'storage' | 's
   const table = (name: TableName) =>
     persisted(`cache.${name}`, tableReducer(name), { ...cached, codec: tableCodec });
 
+  const reducer = combineReducers({
+    device: persisted('device', device.reducer, small),
+    session: persisted('session', session.reducer, { ...small, storage: secrets }),
+    preferences: persisted('preferences', preferences.reducer, small),
+    drafts: persisted('drafts', drafts.reducer, small),
+    tables: combineReducers(
+      Object.fromEntries(TABLES.map((name) => [name, table(name)])),
+    ) as unknown as Reducer<Record<TableName, TableState>>,
+    pull: persisted('cache.pull', pullReducer, cached),
+    history: historyReducer,
+    outbox: outboxSlice.reducer,
+    status: status.reducer,
+  });
   const store = configureStore({
-    reducer: {
-      device: persisted('device', device.reducer, small),
-      session: persisted('session', session.reducer, { ...small, storage: secrets }),
-      preferences: persisted('preferences', preferences.reducer, small),
-      drafts: persisted('drafts', drafts.reducer, small),
-      tables: combineReducers(
-        Object.fromEntries(TABLES.map((name) => [name, table(name)])),
-      ) as unknown as Reducer<Record<TableName, TableState>>,
-      pull: persisted('cache.pull', pullReducer, cached),
-      history: historyReducer,
-      outbox: outboxSlice.reducer,
-      status: status.reducer,
-    },
+    reducer,
     // These would walk every cached row on every action.
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
     devTools: false,
