@@ -26,6 +26,9 @@ const NOTHING = /^([-–—]*|nil|none|null|n\.?\/?a\.?|नहीं)$/i;
 /** Blank, or one of the ways of writing "nothing here". */
 export const isNothing = (cell: string): boolean => NOTHING.test(cell);
 
+/** Excel's plain CSV writes a question mark for each letter of an Indian script. */
+export const readName = (cell: string): string => (cell.includes('??') ? refuse('lettersLost') : cell);
+
 const SCIENTIFIC = /^(\d)(?:[.,](\d*))?e\+?(\d+)$/i;
 const BETWEEN_NUMBERS = /[/,;&|]|\bor\b|\band\b|(?<=\d{10}) /i;
 

@@ -9,6 +9,7 @@ import {
   readAmount,
   readDay,
   readFee,
+  readName,
   readPaid,
   readPhone,
   tidyCell,
@@ -101,20 +102,20 @@ export function readLine({ cells, monthFirst }: Line, today: Day): Reading | Pro
   const day = (role: ColumnRole) => filled(role, (text) => readDay(text, monthFirst));
 
   const result = attempt(() => {
-    const name = filled('name', String) ?? refuse('nameMissing');
+    const name = filled('name', readName) ?? refuse('nameMissing');
     const parent = readPhone(cell('parentPhone'));
     const billedThrough = day('billedThrough');
     const fields = {
       name,
       parentPhone: parent.phone,
-      parentName: filled('parentName', String) ?? '',
+      parentName: filled('parentName', readName) ?? '',
       phone: filled('phone', (text) => readPhone(text).phone),
       parentEmail: filled('parentEmail', String),
       channel: PREFERRED_CHANNELS.find((channel) => channel === cell('channel').toLowerCase()),
       // Somebody whose joining is not on record has been here all month, and owes all of it.
       joinDate: day('joinDate') ?? firstDayOf(monthOf(today)),
       archived: HAS_LEFT.test(cell('status')),
-      batch: filled('batch', String),
+      batch: filled('batch', readName),
       fee: readFee(cell('fee')),
       oldDues: readAmount(cell('oldDues')),
       monthDue: cell('monthDue') ? readAmount(cell('monthDue')) : null,

@@ -35,6 +35,10 @@ export const transferProblems = {
   },
   fileEmpty: { en: 'There are no rows in this.', hi: 'इसमें कोई पंक्ति नहीं है।' },
   nameMissing: { en: 'The name is missing.', hi: 'नाम नहीं लिखा है।' },
+  lettersLost: {
+    en: 'Saving as CSV turned these letters into question marks. Import the .xlsx file instead.',
+    hi: 'CSV में सेव करने से ये अक्षर प्रश्नचिह्न बन गए। इसकी जगह .xlsx फ़ाइल इम्पोर्ट करें।',
+  },
   phoneMissing: { en: "The parent's phone is missing.", hi: 'अभिभावक का फ़ोन नहीं लिखा है।' },
   phoneNotMobile: { en: 'This is not an Indian mobile number.', hi: 'यह भारतीय मोबाइल नंबर नहीं है।' },
   phoneRounded: {
