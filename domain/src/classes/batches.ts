@@ -49,6 +49,11 @@ export const batchForm = z
   })
   .check(endsAfterStart);
 
+export const batchEdit = batchForm.safeExtend({
+  /** When changed weekdays or times begin. Today if left out. */
+  timetableFrom: optional(dayField),
+});
+
 export function openBatch(draft: Draft, id: Id, form: z.output<typeof batchForm>, from: Day): Batch {
   for (const memberId of form.tutorIds) requireMember(draft, memberId);
   return draft.put('batches', { id, ...form, timetableFrom: from, earlierTimetables: [], archived: false });
@@ -86,11 +91,7 @@ function retimeClasses(draft: Draft, batch: Batch): void {
 export const updateBatch = defineCommand({
   access: 'owner',
   offline: false,
-  payload: batchForm.safeExtend({
-    batchId: idField,
-    /** When changed weekdays or times begin. Today if left out. */
-    timetableFrom: optional(dayField),
-  }),
+  payload: batchEdit.safeExtend({ batchId: idField }),
   needs: ({ batchId }, { today }) =>
     combine(batchAccounts(batchId), {
       members: [{}],
