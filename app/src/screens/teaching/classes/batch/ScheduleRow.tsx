@@ -1,0 +1,89 @@
+import { holidayOn, isLockedFor, refOf, type BatchClass } from '@takhti/domain';
+import { useTranslation } from 'react-i18next';
+import { IconButton, ListRow, Pill, Row, Text, useDialog } from '../../../../components';
+import { StatusPill } from '../../../../components/classes/StatusPill';
+import { DayTile } from '../../../../components/classes/Tiles';
+import { useClassWords } from '../../../../components/classes/useClassWords';
+import { useActor, useBook, useSaveOrTell, useToday } from '../../../../hooks';
+import { useFormat } from '../../../../locales';
+import { useStack } from '../../../../navigation';
+import { useNotices } from './useNotices';
+
+function CancelOrRestore({ batch, session }: BatchClass) {
+  const { t } = useTranslation('classes');
+  const format = useFormat();
+  const today = useToday();
+  const dialog = useDialog();
+  const save = useSaveOrTell();
+  const notices = useNotices(batch);
+  const date = format.day(session.date, 'weekday');
+  const when = `${date}, ${format.time(session.startTime)}`;
+
+  async function cancel() {
+    const isMarked = session.status === 'held';
+    const quietly = { value: 'quietly', label: t('schedule.cancel'), tone: 'danger' } as const;
+    const andTell = { value: 'andTell', label: t('schedule.cancelAndTell'), variant: 'danger' } as const;
+    const choice = await dialog.choose({
+      title: t('schedule.cancelTitle', { date }),
+      message: t(isMarked ? 'schedule.cancelMarked' : 'schedule.cancelMessage'),
+      tone: 'danger',
+      cancelLabel: t('schedule.keep'),
+      options: isMarked || session.date < today ? [{ ...quietly, variant: 'danger' }] : [andTell, quietly],
+    });
+    if (choice && (await save('class.cancel', refOf(session))).ok && choice === 'andTell')
+      notices.compose(notices.cancelled(session));
+  }
+
+  return session.cancelledBy ? (
+    <IconButton
+      icon="arrow-undo"
+      variant="tinted"
+      label={t('schedule.restoreOf', { when })}
+      onPress={() => save('class.restore', refOf(session))}
+    />
+  ) : (
+    <IconButton
+      icon="close-circle-outline"
+      variant="plain"
+      tone="neutral"
+      label={t('schedule.cancelOf', { when })}
+      onPress={cancel}
+    />
+  );
+}
+
+export function ScheduleRow({ batch, session }: BatchClass) {
+  const { t } = useTranslation('classes');
+  const words = useClassWords();
+  const book = useBook();
+  const today = useToday();
+  const stack = useStack();
+  const { date, status, cancelledBy, extra } = session;
+  const holiday = cancelledBy === 'holiday' ? holidayOn(book, batch.id, date) : undefined;
+  const mayChange = !isLockedFor(useActor(), date, today) && !holiday;
+  const hasCome = date <= today;
+  const hasStatus = hasCome || status === 'cancelled';
+  return (
+    <ListRow
+      title={words.day(date)}
+      subtitle={holiday?.reason || words.hours(session)}
+      leading={<DayTile day={date} tone={cancelledBy ? 'neutral' : extra ? 'violet' : 'primary'} />}
+      muted={status === 'cancelled'}
+      onPress={hasCome ? () => stack.navigate('AttendanceSheet', refOf(session)) : undefined}
+      actions={mayChange && <CancelOrRestore batch={batch} session={session} />}
+    >
+      {(hasStatus || extra) && (
+        <Row wrap gap="xs">
+          {status === 'held' ? (
+            <Text variant="label" color="success">
+              {words.counts(session)}
+            </Text>
+          ) : (
+            hasStatus && <StatusPill session={session} />
+          )}
+          {extra && <Pill label={t('status.extra')} tone="violet" />}
+        </Row>
+      )}
+    </ListRow>
+  );
+}
