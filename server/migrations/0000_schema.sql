@@ -181,6 +181,7 @@ CREATE TABLE "skips" (
 CREATE TABLE "institutes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"version" bigint NOT NULL,
+	"tutor_version" bigint DEFAULT 0 NOT NULL,
 	"name" text NOT NULL,
 	"city" text NOT NULL,
 	"currency" text NOT NULL,
@@ -277,6 +278,7 @@ CREATE TABLE "batches" (
 	"institute_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
+	"tutor_version" bigint DEFAULT 0 NOT NULL,
 	"name" text NOT NULL,
 	"subject" text NOT NULL,
 	"weekdays" smallint[] NOT NULL,
@@ -296,6 +298,7 @@ CREATE TABLE "enrolments" (
 	"institute_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
+	"tutor_version" bigint DEFAULT 0 NOT NULL,
 	"student_id" uuid NOT NULL,
 	"batch_id" uuid NOT NULL,
 	"start_date" date NOT NULL,

@@ -1,5 +1,14 @@
-import { union, xor } from 'es-toolkit';
-import { among, type Changes, type Field, type Id, type Row, type Selection, type TableName } from '../core';
+import { isEqual, pick, union, xor } from 'es-toolkit';
+import {
+  among,
+  type Change,
+  type Changes,
+  type Field,
+  type Id,
+  type Row,
+  type Selection,
+  type TableName,
+} from '../core';
 import { TEACHING_KINDS } from '../messages/rows';
 
 /** The only rows that a tutor is ever sent. */
@@ -33,6 +42,12 @@ export function tutorsWithNewScope({ batches = [], members = [] }: Changes): Id[
     const [were, are] = [before?.tutorIds ?? [], after?.tutorIds ?? []];
     return xor(were, are).length ? union(were, are) : [];
   });
+}
+
+/** Whether a change touches a field that tutors are sent. */
+export function tutorsNotice<Name extends TableName>(table: Name, { before, after }: Change<Name>): boolean {
+  const fields: Field<Name>[] = TUTOR_FIELDS[table] ?? [];
+  return !before || !after || !isEqual(pick(before, fields), pick(after, fields));
 }
 
 /** The batches whose tutors hear that a row was deleted. Null is every tutor. */

@@ -48,7 +48,17 @@ export function columnOf(table: TableName, field: string): ColumnLayout {
   return column;
 }
 
-const SERVER_FIELDS = ['instituteId', 'version', 'userId', 'mailbox', 'scopeVersion', 'invitedAt'];
+export const isPartlyHidden = (table: TableName): boolean => 'tutorVersion' in tableOf(table);
+
+const SERVER_FIELDS = [
+  'instituteId',
+  'version',
+  'tutorVersion',
+  'userId',
+  'mailbox',
+  'scopeVersion',
+  'invitedAt',
+];
 
 /** The columns that are fields of the domain's row. */
 export const rowColumnsOf = memoize((table: TableName): ColumnLayout[] =>

@@ -11,7 +11,7 @@ export class RowWriter {
   constructor(
     readonly statement: Statement,
     instituteId: Id,
-    version: number,
+    readonly version: number,
   ) {
     this.shared = {
       instituteId: statement.bind(instituteId, 'uuid'),

@@ -2,6 +2,7 @@ import {
   batchesToldOfRemoval,
   eachTable,
   mailboxOf,
+  tutorsNotice,
   type Change,
   type Changes,
   type Member,
@@ -9,10 +10,10 @@ import {
   type TableName,
 } from '@takhti/domain';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import { tombstones } from '../db/schema';
 import { childrenOf, type Children, type Stamp } from './children';
-import { tableOf } from './layout';
+import { isPartlyHidden, tableOf } from './layout';
 import type { RowWriter } from './rowWriter';
 
 interface RowChange {
@@ -43,15 +44,28 @@ function childChanges(children: Children<Row<TableName>>, parent: Change, stamp:
     .map((key) => ({ before: before[key], after: after[key] }));
 }
 
-const withMailbox = ({ before, after }: Change): RowChange => ({
-  before,
-  after: after && { ...after, mailbox: mailboxOf((after as Member).email) },
-});
+const adding =
+  (fields: (row: Row<TableName>) => object) =>
+  ({ before, after }: Change): RowChange => ({
+    before,
+    after: after && { ...after, ...fields(after) },
+  });
+
+/** With the columns that only the server keeps, in groups that each write the same columns. */
+function asStored(table: TableName, changes: Change[], version: number): RowChange[][] {
+  if (table === 'members')
+    return [changes.map(adding((row) => ({ mailbox: mailboxOf((row as Member).email) })))];
+  if (!isPartlyHidden(table)) return [changes];
+  // A row that merely turned up in a tutor's pull would tell them whose fee had changed.
+  const [shown, hidden] = partition(changes, (change) => tutorsNotice(table, change));
+  return [shown.map(adding(() => ({ tutorVersion: version }))), hidden];
+}
 
 /** Adds a command's changes to the writer's statement, with their child rows and tombstones. */
 export function writeChanges(writer: RowWriter, changes: Changes, stamp: Stamp): void {
   for (const [tableName, list] of eachTable(changes)) {
-    writeRows(writer, tableOf(tableName), tableName === 'members' ? list.map(withMailbox) : list);
+    for (const group of asStored(tableName, list, writer.version))
+      writeRows(writer, tableOf(tableName), group);
 
     const children = childrenOf(tableName);
     if (children)

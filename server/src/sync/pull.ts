@@ -33,10 +33,12 @@ interface Extras {
 
 export const nothingNew = (cursor: string): Pulled => ({ cursor, reset: false, rows: '{}', removed: {} });
 
-function changedAfter(since: number): Selection {
+function changedAfter(since: number, { role }: Membership): Selection {
   // Told both ends of a range, the planner expects few rows and uses the index.
-  const changed = [{ version: { from: since + 1, to: Number.MAX_SAFE_INTEGER } }];
-  return combine(Object.fromEntries(TABLES.map((table) => [table, changed])), REFERENCED_ROWS);
+  const version = { from: since + 1, to: Number.MAX_SAFE_INTEGER };
+  const changedIn = (table: TableName) =>
+    role !== 'owner' && isPartlyHidden(table) ? { version, tutorVersion: version } : { version };
+  return combine(Object.fromEntries(TABLES.map((table) => [table, [changedIn(table)]])), REFERENCED_ROWS);
 }
 
 function removedAfter(institute: string, since: string, tutor: string | false): string {
@@ -73,7 +75,7 @@ async function pullAfter(
   since: number | undefined,
 ): Promise<Pulled> {
   const reset = since === undefined;
-  const selection = reset ? workingSet(dayOf(context.clock())) : changedAfter(since);
+  const selection = reset ? workingSet(dayOf(context.clock())) : changedAfter(since, member);
   const { json, extras } = await loadJson<Extras>(context.pool, member, selection, (statement, selector) => {
     const { institute } = selector;
     const memberId = statement.bind(member.id, 'uuid');

@@ -29,6 +29,9 @@ export const version = () => bigint({ mode: 'number' }).notNull();
 /** What every row that travels to phones has. `version` is the institute's when the row last changed. */
 export const synced = () => ({ instituteId: uuid().notNull(), id: uuid().notNull(), version: version() });
 
+/** For a row with fields that tutors never see: when one of the others last changed. */
+export const partlyHidden = () => ({ tutorVersion: version().default(0) });
+
 interface Scoped<Column = ExtraConfigColumn> {
   instituteId: Column;
 }

@@ -2,13 +2,14 @@ import { LANGUAGES, MEMBER_STATUSES, ROLES } from '@takhti/domain';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { instant, keyOf, listed, synced, version } from './columns';
+import { instant, keyOf, listed, partlyHidden, synced, version } from './columns';
 
 export const institutes = pgTable(
   'institutes',
   {
     id: uuid().primaryKey(),
     version: version(),
+    ...partlyHidden(),
     name: text().notNull(),
     city: text().notNull(),
     currency: text({ enum: ['INR'] }).notNull(),

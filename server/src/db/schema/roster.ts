@@ -1,7 +1,7 @@
 import { PREFERRED_CHANNELS, type Batch } from '@takhti/domain';
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, json, pgTable, smallint, text, time, unique, uuid } from 'drizzle-orm/pg-core';
-import { indexOn, keyOf, listed, money, refers, synced } from './columns';
+import { indexOn, keyOf, listed, money, partlyHidden, refers, synced } from './columns';
 import { ofInstitute } from './institute';
 
 export const batches = pgTable(
@@ -9,6 +9,7 @@ export const batches = pgTable(
   {
     ...synced(),
     ...ofInstitute(),
+    ...partlyHidden(),
     name: text().notNull(),
     subject: text().notNull(),
     weekdays: smallint().array().notNull(),
@@ -53,6 +54,7 @@ export const enrolments = pgTable(
   'enrolments',
   {
     ...synced(),
+    ...partlyHidden(),
     studentId: uuid().notNull(),
     batchId: uuid().notNull(),
     startDate: date().notNull(),
