@@ -39,7 +39,15 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: INDIGO },
   experiments: { baseUrl: '/app' },
   plugins: [
-    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: INDIGO }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#F8FAFC',
+        dark: { backgroundColor: '#0B0F19' },
+      },
+    ],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-font',
     '@react-native-community/datetimepicker',

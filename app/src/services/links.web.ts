@@ -6,7 +6,7 @@ export const links: Links = {
   canOpenURL: async () => true,
 
   async openURL(url) {
-    if (!url.startsWith('https:')) {
+    if (!/^https?:/.test(url)) {
       // sms: and tel: go to another app and leave the page as it is.
       window.open(url, '_self');
       return;
