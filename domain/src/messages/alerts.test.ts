@@ -3,9 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { ALERT_HOLD_MS, instantOf, MARKS, MINUTE_MS } from '..';
 import { TestDesk } from './testDesk';
 
-const ABSENT = 'Ishaan Verma was absent from Physics XI on Monday, 1 June. Please let us know if all is well.\n– Sunrise Classes';
+const ABSENT =
+  'Ishaan Verma was absent from Physics XI on Monday, 1 June. Please let us know if all is well.\n– Sunrise Classes';
 const at = (time: string) => ({ at: instantOf('2026-06-01', time) });
-const correction = (mark: string) => expect.stringContaining(`Correction: Ishaan Verma was ${mark} for Physics XI`);
+const correction = (mark: string) =>
+  expect.stringContaining(`Correction: Ishaan Verma was ${mark} for Physics XI`);
 
 describe('an unsent alert', () => {
   it('is replaced when the mark changes, and withdrawn by Present', () => {
@@ -13,7 +15,9 @@ describe('an unsent alert', () => {
     desk.mark('absent');
     expect(desk.texts).toEqual([ABSENT]);
     desk.mark('late');
-    expect(desk.texts).toEqual(['Ishaan Verma came late to Physics XI on Monday, 1 June.\n– Sunrise Classes']);
+    expect(desk.texts).toEqual([
+      'Ishaan Verma came late to Physics XI on Monday, 1 June.\n– Sunrise Classes',
+    ]);
     desk.mark('present');
     expect(desk.messages).toMatchObject([{ status: 'withdrawn' }]);
   });
@@ -30,7 +34,7 @@ describe('an unsent alert', () => {
 
   it('obeys the toggles', () => {
     const desk = new TestDesk({ phone: '9000000012' });
-    desk.do('institute.messaging', { alertLate: false, messageStudents: false });
+    desk.do('institute.setMessaging', { alertLate: false, messageStudents: false });
     desk.mark('late');
     expect(desk.texts).toEqual([]);
     desk.mark('absent');
@@ -58,7 +62,9 @@ describe('an alert that has gone', () => {
     desk.sendAll();
     desk.mark('late');
     desk.mark('present');
-    expect(desk.withStatus('sent')).toMatchObject([{ body: ABSENT, handledBy: desk.owner.memberId, handledAt: desk.now }]);
+    expect(desk.withStatus('sent')).toMatchObject([
+      { body: ABSENT, handledBy: desk.owner.memberId, handledAt: desk.now },
+    ]);
     expect(desk.texts).toEqual([correction('present')]);
     desk.mark('absent');
     expect(desk.texts).toEqual([]);

@@ -70,7 +70,7 @@ export const MESSAGE_WORDS: Record<Language, typeof en> = {
   en,
   hi: {
     and: 'और',
-    students: 'विद्यार्थी',
+    students: 'छात्र',
     present: 'उपस्थित',
     absent: 'अनुपस्थित',
     late: 'देर से',
@@ -86,6 +86,26 @@ export const MESSAGE_WORDS: Record<Language, typeof en> = {
 };
 
 export const EMAIL_SUBJECTS: Record<Language, Record<Wording, string>> = {
-  en: { absent: 'Absent from class', correction: 'Attendance corrected', late: 'Late to class', receipt: 'Fee receipt', reminder: 'Fee reminder', notice: 'Notice', homework: 'Homework', result: 'Test result', custom: 'Message' },
-  hi: { absent: 'कक्षा में अनुपस्थित', correction: 'हाज़िरी में सुधार', late: 'कक्षा में देरी', receipt: 'फ़ीस की रसीद', reminder: 'फ़ीस बाक़ी', notice: 'सूचना', homework: 'होमवर्क', result: 'टेस्ट का परिणाम', custom: 'संदेश' },
+  en: {
+    absent: 'Absent from class',
+    correction: 'Attendance corrected',
+    late: 'Late to class',
+    receipt: 'Fee receipt',
+    reminder: 'Fee reminder',
+    notice: 'Notice',
+    homework: 'Homework',
+    result: 'Test result',
+    custom: 'Message',
+  },
+  hi: {
+    absent: 'कक्षा में अनुपस्थित',
+    correction: 'हाज़िरी में सुधार',
+    late: 'कक्षा में देरी',
+    receipt: 'फ़ीस की रसीद',
+    reminder: 'फ़ीस बाक़ी',
+    notice: 'सूचना',
+    homework: 'होमवर्क',
+    result: 'टेस्ट का परिणाम',
+    custom: 'संदेश',
+  },
 };

@@ -44,7 +44,9 @@ const emailsDue = (rows: Reader, to: string, now: Instant): Message[] =>
 /** The one email that carries everything due to an address. */
 export function writeLetter(source: Book | Reader, to: string, now: Instant): Letter | null {
   const rows = read(source);
-  const messages = emailsDue(rows, to, now).filter((it) => it.attempts < EMAIL_ATTEMPTS && isStillTrue(rows, it));
+  const messages = emailsDue(rows, to, now).filter(
+    (it) => it.attempts < EMAIL_ATTEMPTS && isStillTrue(rows, it),
+  );
   const passages = writePassages(rows, messages);
   const leading = passages[0]?.messages;
   if (!leading) return null;
@@ -77,7 +79,8 @@ export const claimEmails = defineCommand({
   run(draft, { to }, { now }) {
     for (const email of emailsDue(draft, to, now)) {
       if (!isStillTrue(draft, email)) withdraw(draft, [email]);
-      else if (email.attempts >= EMAIL_ATTEMPTS) draft.put('messages', { ...email, status: 'failed', error: 'timeout' });
+      else if (email.attempts >= EMAIL_ATTEMPTS)
+        draft.put('messages', { ...email, status: 'failed', error: 'timeout' });
       else draft.put('messages', { ...email, attempts: email.attempts + 1, sendAfter: now + EMAIL_CLAIM_MS });
     }
   },
@@ -87,7 +90,8 @@ export const emailSent = defineCommand({
   ...serversOwn,
   payload: z.object({ passages: sentPassages }),
   needs: ({ passages }) => sentRows(passages),
-  run: (draft, { passages }, context) => recordSent(draft, passages, { channel: 'email', status: 'sent' }, context),
+  run: (draft, { passages }, context) =>
+    recordSent(draft, passages, { channel: 'email', status: 'sent' }, context),
 });
 
 export const emailFailed = defineCommand({
@@ -99,7 +103,11 @@ export const emailFailed = defineCommand({
       // It may have been withdrawn, or started afresh, while the mail server was being tried.
       if (email.status !== 'queued' || !email.attempts) continue;
       const wait = BACKOFF_MS[email.attempts - 1];
-      draft.put('messages', { ...email, error: fault, ...(wait ? { sendAfter: now + wait } : { status: 'failed' }) });
+      draft.put('messages', {
+        ...email,
+        error: fault,
+        ...(wait ? { sendAfter: now + wait } : { status: 'failed' }),
+      });
     }
   },
 });

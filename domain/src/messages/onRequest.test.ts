@@ -7,7 +7,13 @@ it('writes a receipt whole, sends it again on request, and withdraws it when voi
   desk.do('receipt.send', receipt);
   desk.do('receipt.send', receipt);
   expect(desk.texts.map((text) => text.split('\n'))).toEqual([
-    ['Thank you. We received ₹500 for Ishaan Verma on 1 Jun 2026 (UPI).', 'Receipt: pending number', '• Physics XI, June 2026: ₹500', 'Balance: ₹1,500', '– Sunrise Classes'],
+    [
+      'Thank you. We received ₹500 for Ishaan Verma on 1 Jun 2026 (UPI).',
+      'Receipt: pending number',
+      '• Physics XI, June 2026: ₹500',
+      'Balance: ₹1,500',
+      '– Sunrise Classes',
+    ],
   ]);
   desk.sendAll();
   desk.do('receipt.send', receipt);
@@ -19,8 +25,15 @@ it('writes a receipt whole, sends it again on request, and withdraws it when voi
 
 it("sends each family its own child's result, and again only when it changes", () => {
   const desk = new TestDesk();
-  const [tara] = ['Tara', 'Kabir'].map((name, index) => desk.student('2026-06-01', [desk.physics], { name, parentPhone: `900000002${index}` }));
-  const testId = desk.do('test.create', { batchId: desk.physics, title: 'Unit 1', date: '2026-06-01', maxMarks: 20 });
+  const [tara] = ['Tara', 'Kabir'].map((name, index) =>
+    desk.student('2026-06-01', [desk.physics], { name, parentPhone: `900000002${index}` }),
+  );
+  const testId = desk.do('test.create', {
+    batchId: desk.physics,
+    title: 'Unit 1',
+    date: '2026-06-01',
+    maxMarks: 20,
+  });
   expect(desk.try('results.send', { testId }).problem?.code).toBe('noResultsYet');
   desk.do('scores.save', { testId, scores: { [desk.ishaan]: 18, [tara!]: null } });
   desk.do('results.send', { testId });

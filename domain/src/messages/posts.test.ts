@@ -2,7 +2,12 @@ import { expect, it } from 'vitest';
 import { handledBundles, writeForGroup } from '..';
 import { TestDesk } from './testDesk';
 
-const homework = { type: 'homework', title: 'Optics', body: 'Q1 & Q2\nPage #4', dueDate: '2026-06-03' } as const;
+const homework = {
+  type: 'homework',
+  title: 'Optics',
+  body: 'Q1 & Q2\nPage #4',
+  dueDate: '2026-06-03',
+} as const;
 
 it('tells a family once, however many children and batches it has', () => {
   const desk = new TestDesk();
@@ -11,7 +16,9 @@ it('tells a family once, however many children and batches it has', () => {
   desk.student('2026-06-01', [maths], { name: 'Tara' });
   desk.do('post.create', { ...homework, batchIds: [desk.physics, maths] });
   expect(desk.messages).toHaveLength(3);
-  expect(desk.texts).toEqual(['Homework for Maths IX and Physics XI: Optics\nQ1 & Q2\nPage #4\nDue on Wednesday, 3 June\n– Sunrise Classes']);
+  expect(desk.texts).toEqual([
+    'Homework for Maths IX and Physics XI: Optics\nQ1 & Q2\nPage #4\nDue on Wednesday, 3 June\n– Sunrise Classes',
+  ]);
 });
 
 it("clears a batch's WhatsApp rows in one share, and leaves email and other batches", () => {
@@ -39,10 +46,15 @@ it("refuses no batch, a past date and another tutor's batch", () => {
   const maths = desk.batch({ name: 'Maths IX' });
   const actor = desk.tutor([maths]);
   const both = { ...homework, batchIds: [desk.physics, maths] };
-  expect(desk.try('post.create', { ...both, batchIds: [] }).problem).toEqual({ code: 'postNeedsBatch', field: 'batchIds' });
+  expect(desk.try('post.create', { ...both, batchIds: [] }).problem).toEqual({
+    code: 'postNeedsBatch',
+    field: 'batchIds',
+  });
   expect(desk.try('post.create', { ...both, dueDate: '2026-05-31' }).problem?.field).toBe('dueDate');
   expect(desk.try('post.create', both, { actor }).problem?.code).toBe('notFound');
   const postId = desk.do('post.create', both);
   expect(desk.try('post.delete', { postId }, { actor }).problem?.code).toBe('notFound');
-  expect(desk.try('post.share', { postId, batchId: desk.physics, body: '' }, { actor }).problem?.code).toBe('notFound');
+  expect(desk.try('post.share', { postId, batchId: desk.physics, body: '' }, { actor }).problem?.code).toBe(
+    'notFound',
+  );
 });

@@ -11,6 +11,6 @@ export const messageProblems = {
   noResultsYet: { en: 'Enter the marks before sending results.', hi: 'परिणाम भेजने से पहले अंक भरें।' },
   archivedGetsNoMessages: {
     en: 'An archived student gets no messages. Restore the student first.',
-    hi: 'आर्काइव किए गए विद्यार्थी को संदेश नहीं जाते। पहले विद्यार्थी को वापस लाएँ।',
+    hi: 'आर्काइव किए गए छात्र को संदेश नहीं जाते। पहले छात्र को वापस लाएँ।',
   },
 } satisfies ProblemTexts;

@@ -30,7 +30,8 @@ it("passes over fee messages and other batches' for a tutor, as it does unknown 
   const tryEverything = (actor: typeof own) => {
     const before = desk.book;
     desk.sendAll({ actor });
-    for (const type of ['message.discard', 'message.putBack', 'email.retry', 'email.toWhatsApp'] as const) desk.act(type, desk.messages, { actor });
+    for (const type of ['message.discard', 'message.putBack', 'email.retry', 'email.toWhatsApp'] as const)
+      desk.act(type, desk.messages, { actor });
     expect(desk.book).toBe(before);
   };
   desk.do('reminders.send', { studentIds: [desk.ishaan] });

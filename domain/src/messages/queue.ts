@@ -1,7 +1,7 @@
 import { orderBy, partition, sortBy, uniq } from 'es-toolkit';
-import type { Book } from '../core';
+import type { Book, Id } from '../core';
 import { isWaiting } from './queueing';
-import type { Message } from './rows';
+import type { Message, Post } from './rows';
 import { isStillTrue } from './sources';
 import { groupMessages, joinTexts, urgencyOf, type SomeMessages } from './texts';
 
@@ -34,6 +34,25 @@ export function queueOf(book: Book, emailReady: boolean): Queue {
     stuck: bundle(stuck, address),
     mailing: bundle(mailing, address),
   };
+}
+
+export interface GroupShare {
+  key: string;
+  post: Post;
+  batchId: Id;
+  /** How many phone numbers still wait for the post. */
+  chats: number;
+}
+
+/** The posts that one hand-over to a batch's group would take out of several of these chats. */
+export function groupShares(book: Book, chats: readonly Bundle[]): GroupShare[] {
+  const posted = chats.flatMap(({ messages }) => messages).filter(({ sourceId }) => book.posts.has(sourceId));
+  return bundle(posted, ({ sourceId, batchId }) => `${sourceId}/${batchId}`).flatMap(({ key, messages }) => {
+    const [{ sourceId, batchId }] = messages;
+    const post = book.posts.get(sourceId);
+    const numbers = new Set(messages.map(({ to }) => to)).size;
+    return post && batchId && numbers > 1 ? { key, post, batchId, chats: numbers } : [];
+  });
 }
 
 /** What was sent or discarded, newest first, with what left together in one bundle. */

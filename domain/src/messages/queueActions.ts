@@ -41,10 +41,13 @@ export const discardMessages = queueAction((draft, message, context) => {
   if (isWaiting(message)) draft.put('messages', { ...message, status: 'discarded', ...handledNow(context) });
 });
 
+/** Only a hand-over can fail unseen. An email that the mail server took has gone. */
+export const canPutBack = (message: Message): boolean =>
+  message.status === 'discarded' || (hasGone(message) && message.channel === 'whatsapp');
+
 /** A message that did not go waits again if it is still true, and is withdrawn if not. */
 export const putBack = queueAction((draft, message, context) => {
-  const canReturn = message.status === 'discarded' || (hasGone(message) && message.channel === 'whatsapp');
-  if (!canReturn) return;
+  if (!canPutBack(message)) return;
   const student = draft.require('students', message.studentId);
   const unsent = draft.put('messages', {
     ...message,

@@ -1,12 +1,27 @@
 import { describe, expect, it } from 'vitest';
-import { applyChanges, contextOf, deriveId, eachDay, instituteOf, planRule, reminderRoundAt, scheduledReminders, select, SERVER_ACTOR } from '..';
+import {
+  applyChanges,
+  contextOf,
+  deriveId,
+  eachDay,
+  instituteOf,
+  planRule,
+  reminderRoundAt,
+  scheduledReminders,
+  select,
+  SERVER_ACTOR,
+} from '..';
 import { TestDesk } from './testDesk';
 
 function runRound(desk: TestDesk, day: string, time = '10:00') {
   desk.goTo(day, time);
   const round = reminderRoundAt(instituteOf(desk.book), desk.now);
   if (!round) return;
-  const plan = planRule(scheduledReminders, round, contextOf({ id: deriveId('job'), at: desk.now }, SERVER_ACTOR, desk.now));
+  const plan = planRule(
+    scheduledReminders,
+    round,
+    contextOf({ id: deriveId('job'), at: desk.now }, SERVER_ACTOR, desk.now),
+  );
   const outcome = plan.run(select(desk.book, plan.needs));
   if (outcome.ok) desk.book = applyChanges(desk.book, outcome.changes);
 }
@@ -16,7 +31,8 @@ describe('scheduled reminders', () => {
     const desk = new TestDesk({ phone: '9000000012' });
     runRound(desk, '2026-06-07', '09:59');
     expect(desk.messages).toEqual([]);
-    for (const day of eachDay('2026-06-07', '2026-06-30')) for (const time of ['10:00', '23:59']) runRound(desk, day, time);
+    for (const day of eachDay('2026-06-07', '2026-06-30'))
+      for (const time of ['10:00', '23:59']) runRound(desk, day, time);
     expect(desk.messages).toMatchObject([
       { date: '2026-06-07', status: 'withdrawn', recipient: 'parent', batchId: null },
       { date: '2026-06-13', status: 'queued', kind: 'fee_reminder' },
@@ -72,7 +88,9 @@ describe('a waiting reminder', () => {
     desk.pay('1300');
     desk.goTo('2026-07-01');
     desk.do('dues.generate', {});
-    desk.student('2026-07-01', [desk.batch({ name: 'Maths IX', monthlyFee: '1200' })], { name: 'Diya Verma' });
+    desk.student('2026-07-01', [desk.batch({ name: 'Maths IX', monthlyFee: '1200' })], {
+      name: 'Diya Verma',
+    });
     runRound(desk, '2026-07-07');
     expect(desk.withStatus('queued')).toHaveLength(2);
     expect(desk.texts.map((text) => text.split('\n'))).toEqual([

@@ -16,7 +16,11 @@ it.each(LANGUAGES)('has defaults in %s that it would accept', (language) => {
 });
 
 it.each(['{name}', '{amount}', '{ student }', '{constructor}', '{}'])('refuses %s in an alert', (name) => {
-  expect(new TestDesk().try('template.save', { id: 'absent', text: `Hello ${name}` }).problem).toEqual({ code: 'placeholderUnknown', field: 'text', values: { name } });
+  expect(new TestDesk().try('template.save', { id: 'absent', text: `Hello ${name}` }).problem).toEqual({
+    code: 'placeholderUnknown',
+    field: 'text',
+    values: { name },
+  });
 });
 
 it('refuses homework without its body', () => {
@@ -29,6 +33,8 @@ it("rewrites a waiting message from a new template, and from the institute's lan
   desk.do('template.save', { id: 'late', text: '{student} was late.' });
   expect(desk.texts).toEqual(['Ishaan Verma was late.']);
   desk.do('template.save', { id: 'late', text: DEFAULT_TEMPLATES.en.late });
-  desk.do('institute.messaging', { language: 'hi' });
-  expect(desk.texts).toEqual(['सोमवार, 1 जून को Physics XI की कक्षा में Ishaan Verma को आने में देर हुई।\n– Sunrise Classes']);
+  desk.do('institute.setMessaging', { language: 'hi' });
+  expect(desk.texts).toEqual([
+    'सोमवार, 1 जून को Physics XI की कक्षा में Ishaan Verma को आने में देर हुई।\n– Sunrise Classes',
+  ]);
 });

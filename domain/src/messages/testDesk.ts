@@ -1,4 +1,14 @@
-import { asSent, namingMessages, queueOf, writePassages, writeText, type Book, type Id, type Mark, type Message } from '..';
+import {
+  asSent,
+  namingMessages,
+  queueOf,
+  writePassages,
+  writeText,
+  type Book,
+  type Id,
+  type Mark,
+  type Message,
+} from '..';
 import { TestInstitute } from '../testing/institute';
 
 type Options = Parameters<TestInstitute['do']>[2];
@@ -28,7 +38,11 @@ export class TestDesk extends TestInstitute {
   }
 
   mark(mark: Mark, options?: Options, studentId = this.ishaan): void {
-    this.do('sheet.save', { batchId: this.physics, date: '2026-06-01', marks: { [studentId]: mark }, untouched: [] }, options);
+    this.do(
+      'sheet.save',
+      { batchId: this.physics, date: '2026-06-01', marks: { [studentId]: mark }, untouched: [] },
+      options,
+    );
   }
 
   pay(amount: string, studentId = this.ishaan): Id {
@@ -37,11 +51,17 @@ export class TestDesk extends TestInstitute {
 
   /** Hands over the whole queue, as a phone that holds `seen` shows it. */
   sendAll(options?: Options, seen: Book = this.book): void {
-    const passages = queueOf(seen, true).whatsApp.flatMap(({ messages }) => asSent(writePassages(seen, messages)));
+    const passages = queueOf(seen, true).whatsApp.flatMap(({ messages }) =>
+      asSent(writePassages(seen, messages)),
+    );
     this.do('message.handOver', { status: 'sent', passages }, options);
   }
 
-  act(type: 'message.discard' | 'message.putBack' | 'email.retry' | 'email.toWhatsApp', messages: Message[], options?: Options): void {
+  act(
+    type: 'message.discard' | 'message.putBack' | 'email.retry' | 'email.toWhatsApp',
+    messages: Message[],
+    options?: Options,
+  ): void {
     this.do(type, namingMessages(messages), options);
   }
 }
