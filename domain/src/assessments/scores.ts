@@ -1,5 +1,5 @@
-import { round, sum } from 'es-toolkit';
-import type { Id } from '../core';
+import { mean, orderBy, round, sum, uniq } from 'es-toolkit';
+import { read, type Book, type Id } from '../core';
 import type { Test } from './rows';
 
 // With fewer, a parent could work out another child's marks from the batch's figures.
@@ -31,9 +31,24 @@ export function summariseScores(tests: readonly Test[], studentId: Id): ScoreSum
   };
 }
 
-/** The batch's figures as a family may see them. */
-export function batchStanding(test: Test): { average: number; highest: number } | null {
-  const marks = marksIn(test);
-  if (marks.length < FEWEST_TO_COMPARE) return null;
-  return { average: round(sum(marks) / marks.length, 1), highest: Math.max(...marks) };
+/** The tests in which a student has a mark or an absence, newest first. */
+export function testsOf(book: Book, studentId: Id): Test[] {
+  const rows = read(book);
+  const batchIds = uniq(rows.where('enrolments', 'studentId', studentId).map(({ batchId }) => batchId));
+  const tests = batchIds.flatMap((batchId) => rows.where('tests', 'batchId', batchId));
+  return orderBy(
+    tests.filter(({ scores }) => studentId in scores),
+    ['date'],
+    ['desc'],
+  );
 }
+
+/** Null until somebody has a mark. */
+export function standingOf(test: Test): { average: number; highest: number } | null {
+  const marks = marksIn(test);
+  return marks.length ? { average: round(mean(marks), 1), highest: Math.max(...marks) } : null;
+}
+
+/** The batch's figures as a family may see them. */
+export const batchStanding = (test: Test) =>
+  marksIn(test).length < FEWEST_TO_COMPARE ? null : standingOf(test);

@@ -1,5 +1,18 @@
+import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
-import { defineCommand, emailField, idField, idsField, LIMITS, refuse, type Draft, type Id } from '../core';
+import {
+  defineCommand,
+  emailField,
+  idField,
+  idsField,
+  LIMITS,
+  read,
+  refuse,
+  type Book,
+  type Draft,
+  type Id,
+  type Reader,
+} from '../core';
 import { ROLES, type Member } from './rows';
 
 /** What two spellings of one mailbox have in common. Gmail ignores dots and a `+tag`. */
@@ -27,10 +40,18 @@ function assign(draft: Draft, memberId: Id, batchIds: Id[]): void {
   }
 }
 
+/** An owner who is only invited does not count, as they may never sign in. */
+export const isLastOwner = (source: Book | Reader, memberId: Id | null): boolean =>
+  isEqual(
+    read(source)
+      .all('members')
+      .flatMap(({ id, role, status }) => (role === 'owner' && status === 'active' ? id : [])),
+    [memberId],
+  );
+
 function remove(draft: Draft, memberId: Id): void {
+  if (isLastOwner(draft, memberId)) refuse('lastOwner');
   draft.update('members', memberId, { status: 'removed' });
-  if (!draft.all('members').some(({ role, status }) => role === 'owner' && status === 'active'))
-    refuse('lastOwner');
   assign(draft, memberId, []);
 }
 

@@ -48,9 +48,9 @@ it('is built again only when a student changes', () => {
 
 it('filters by batch, dues and archive', () => {
   const { institute, physics } = setUp();
-  const filtered = (filter) =>
-    names(filterDirectory(institute.book, { archived: false, batchId: null, dues: null, ...filter }, TODAY));
+  const filtered = (filter) => names(filterDirectory(institute.book, filter, TODAY));
   expect(filtered({ batchId: physics })).toEqual(['Tara Rao']);
+  expect(filtered({ enrolled: true })).toEqual(['antara Sen', 'Tara Rao']);
   expect(filtered({ dues: 'owing' })).toEqual(['antara Sen', 'Tara Rao']);
   expect(filtered({ dues: 'overdue' })).toEqual(['Tara Rao']);
   expect(filtered({ dues: 'clear' })).toEqual(['कबीर खान']);

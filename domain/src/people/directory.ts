@@ -53,17 +53,20 @@ export function searchDirectory(directory: readonly Listing[], typed: string): r
 export const DUES_FILTERS = ['owing', 'overdue', 'clear'] as const;
 
 export interface StudentFilter {
-  archived: boolean;
-  batchId: Id | null;
-  dues: (typeof DUES_FILTERS)[number] | null;
+  archived?: boolean;
+  /** Leaves out those who are in no batch. */
+  enrolled?: boolean;
+  batchId?: Id | null;
+  dues?: (typeof DUES_FILTERS)[number] | null;
 }
 
-/** An archived student is in no batch, so `batchId` does not apply to them. */
 export function filterDirectory(book: Book, filter: StudentFilter, today: Day): readonly Listing[] {
-  const { archived, batchId, dues } = filter;
+  const { archived = false, batchId, enrolled, dues } = filter;
   const rows = read(book);
-  const isInBatch = (id: Id) =>
-    rows.where('enrolments', 'studentId', id).some((it) => it.batchId === batchId && lastsUntil(it, today));
+  const isEnrolled = (id: Id) =>
+    rows
+      .where('enrolments', 'studentId', id)
+      .some((it) => (!batchId || it.batchId === batchId) && lastsUntil(it, today));
   const hasSuchDues = (id: Id) => {
     const theirs = rows.where('dues', 'studentId', id);
     if (dues === 'overdue') return theirs.some((due) => isOverdue(due, today));
@@ -72,7 +75,7 @@ export function filterDirectory(book: Book, filter: StudentFilter, today: Day): 
   return directoryOf(book.students).filter(
     ({ student }) =>
       student.archived === archived &&
-      (archived || !batchId || isInBatch(student.id)) &&
+      (!(batchId || enrolled) || isEnrolled(student.id)) &&
       (!dues || hasSuchDues(student.id)),
   );
 }

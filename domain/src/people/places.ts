@@ -1,6 +1,6 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, sortBy, uniq } from 'es-toolkit';
 import type { Batch } from '../classes/rows';
-import { read, type Book, type Day, type Id } from '../core';
+import { later, read, type Book, type Day, type Id } from '../core';
 import { byName, lastsUntil } from './roster';
 import type { Enrolment } from './rows';
 
@@ -35,3 +35,12 @@ export function placesOf(book: Book, studentId: Id, today: Day): Place[] {
 
 export const currentBatchesOf = (book: Book, studentId: Id, today: Day): Batch[] =>
   placesOf(book, studentId, today).flatMap(({ batch, current }) => (current ? batch : []));
+
+/** The batches that an archived student was in when they left, and that still run. */
+export function lastBatchesOf(book: Book, studentId: Id): Id[] {
+  const spells = read(book).where('enrolments', 'studentId', studentId);
+  const lastDay = spells.map(({ endDate }) => endDate ?? '').reduce(later, '');
+  return uniq(spells.filter(({ endDate }) => endDate === lastDay).map(({ batchId }) => batchId)).filter(
+    (batchId) => !book.batches.get(batchId)?.archived,
+  );
+}

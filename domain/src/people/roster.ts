@@ -52,5 +52,8 @@ export const familyOf = (book: Book, parentPhone: string): readonly Student[] =>
 export const findNamesake = (
   book: Book,
   { name, parentPhone }: Pick<Student, 'name' | 'parentPhone'>,
+  exceptId?: Id,
 ): Student | undefined =>
-  familyOf(book, parentPhone).find((student) => nameKey(student.name) === nameKey(name));
+  familyOf(book, parentPhone).find(
+    (student) => student.id !== exceptId && nameKey(student.name) === nameKey(name),
+  );

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   familyOf,
   findNamesake,
+  lastBatchesOf,
   layOver,
   outstandingOf,
   placesOf,
@@ -152,6 +153,7 @@ describe('archiving a student', () => {
     const { institute, batchId, studentId, all } = setUp();
     institute.do('student.archive', { studentId });
     institute.goTo('2026-09-16');
+    expect(lastBatchesOf(institute.book, studentId)).toEqual([batchId]);
     institute.do('student.restore', { studentId, batchIds: [batchId] });
     expect(all('dues').map(({ month, amount }) => [month, amount])).toEqual([
       ['2026-04', '2000.00'],
