@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { findSession, markAfterTap, sheetLines, sheetPayload } from '..';
+import { findSession, markAfterTap, sheetBar, sheetLines, sheetPayload, wouldAlert } from '..';
 import { MONDAY, physics, TUESDAY, WEDNESDAY } from './testing/physics';
 
 function open({ institute, batch, batchId }, today) {
@@ -38,4 +38,43 @@ it.each([
 ])('cycles a line that began as %s back to itself', (mark, cycle) => {
   let shown = mark;
   expect(cycle.map(() => (shown = markAfterTap({ mark }, shown)))).toEqual(cycle);
+});
+
+it('points out namesakes', () => {
+  const world = physics();
+  world.institute.student(MONDAY, [world.batchId], { name: 'tara' });
+  expect(open(world, MONDAY).lines.map(({ sharesName }) => sharesName)).toEqual([false, false, true, true]);
+});
+
+it('says what bars a sheet', () => {
+  const world = physics();
+  const { session, lines } = open(world, MONDAY);
+  const { tutor, institute } = world;
+  expect([
+    sheetBar(session, lines, tutor, MONDAY),
+    sheetBar(session, lines, tutor, TUESDAY),
+    sheetBar(session, lines, institute.owner, TUESDAY),
+    sheetBar(session, lines, institute.owner, '2026-04-05'),
+    sheetBar(session, [], tutor, MONDAY),
+    sheetBar({ ...session, cancelledBy: 'holiday' }, lines, tutor, MONDAY),
+  ]).toEqual([null, 'locked', null, 'future', 'nobody', 'holiday']);
+});
+
+it('foresees an alert only for a changed mark that parents hear of', () => {
+  const { institute, save, session, tara, kabir } = physics();
+  save(MONDAY, { [tara]: 'absent' });
+  const changes = [
+    {},
+    { [tara]: 'absent' },
+    { [tara]: 'present' },
+    { [tara]: 'late' },
+    { [kabir]: 'absent' },
+  ];
+  expect(changes.map((marks) => wouldAlert(institute.book, session(MONDAY), marks))).toEqual([
+    false,
+    false,
+    false,
+    true,
+    true,
+  ]);
 });
