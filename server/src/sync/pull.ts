@@ -16,6 +16,7 @@ import {
 } from '@takhti/domain';
 import type { ServerContext } from '../context';
 import { runPrepared } from '../db/statement';
+import { isPartlyHidden } from '../rows/layout';
 import { loadJson, parseBook } from '../rows/load';
 import type { Selector } from '../rows/selector';
 
