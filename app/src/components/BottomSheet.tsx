@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme';
-import { DialogOutlet } from './DialogProvider';
+import { DialogOutlet, useDialog } from './DialogProvider';
 import { FocusChain } from './forms/FocusChain';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
@@ -19,6 +19,8 @@ interface BottomSheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
+  /** Something typed would be lost, so closing asks first. */
+  dirty?: boolean;
   /** Pass false when the child is a List; the sheet then takes its full height. */
   scroll?: boolean;
   /** Pinned under the title. */
@@ -30,11 +32,15 @@ interface BottomSheetProps {
 
 /** On a wide window it opens in the middle. */
 export function BottomSheet(props: BottomSheetProps) {
-  const { visible = true, title, subtitle, onClose, scroll = true, toolbar, footer, children } = props;
+  const { visible = true, title, subtitle, dirty, scroll = true, toolbar, footer, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { hasSidebar: centred } = useLayout();
+  const { confirmDiscard } = useDialog();
+  const onClose = async () => {
+    if (!dirty || (await confirmDiscard())) props.onClose();
+  };
   if (!visible) return null;
   return (
     <Overlay label={title} place={centred ? 'centre' : 'bottom'} onClose={onClose}>

@@ -66,13 +66,22 @@ export function DialogOutlet() {
 export function useDialog() {
   const { t } = useTranslation();
   const ask = useContext(AskContext);
-  return useMemo(
-    () => ({
-      /** Resolves to false on cancelling. `confirmLabel` says what will happen. */
-      async confirm({ confirmLabel, ...words }: DialogWords & { confirmLabel: string }) {
-        const variant = words.tone === 'danger' ? 'danger' : 'primary';
-        return (await ask({ ...words, buttons: [{ label: confirmLabel, variant }] })) === 0;
-      },
+  return useMemo(() => {
+    /** Resolves to false on cancelling. `confirmLabel` says what will happen. */
+    async function confirm({ confirmLabel, ...words }: DialogWords & { confirmLabel: string }) {
+      const variant = words.tone === 'danger' ? 'danger' : 'primary';
+      return (await ask({ ...words, buttons: [{ label: confirmLabel, variant }] })) === 0;
+    }
+    return {
+      confirm,
+      confirmDiscard: () =>
+        confirm({
+          title: t('leave.title'),
+          message: t('leave.message'),
+          tone: 'danger',
+          confirmLabel: t('leave.discard'),
+          cancelLabel: t('leave.stay'),
+        }),
       /** Resolves to the chosen value, or to undefined on cancelling. */
       async choose<const Value>({
         options,
@@ -84,7 +93,6 @@ export function useDialog() {
       async alert(words: DialogWords) {
         await ask({ ...words, cancelLabel: null, buttons: [{ label: t('ok') }] });
       },
-    }),
-    [ask, t],
-  );
+    };
+  }, [ask, t]);
 }

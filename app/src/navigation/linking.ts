@@ -7,7 +7,8 @@ const BASE = 'app';
 
 export const addressOf = (path: string) => `/${BASE}/${path}`;
 
-const pathsOf = (routes: NamedRoute[]) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+const pathsOf = (routes: NamedRoute[]) =>
+  Object.fromEntries(routes.map(({ name, path, screens }) => [name, { path, screens }]));
 
 /** Gives every screen an address under /app/. A deep link opens above the tabs, so it has a way back. */
 export function linkingFor(tabs: NamedRoute[], inner: NamedRoute[]): LinkingOptions<StackParams> {

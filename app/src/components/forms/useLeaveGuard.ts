@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useDialog } from '../DialogProvider';
 
@@ -9,23 +8,17 @@ import { useDialog } from '../DialogProvider';
  * Given a boolean, call the function that it returns just before leaving after a save.
  */
 export function useLeaveGuard(state: boolean | { isDirty: boolean; isSubmitting: boolean }) {
-  const { t } = useTranslation();
-  const dialog = useDialog();
+  const { confirmDiscard } = useDialog();
   const navigation = useNavigation();
   const allowed = useRef(false);
   const { isDirty, isSubmitting } =
     typeof state === 'boolean' ? { isDirty: state, isSubmitting: false } : state;
 
-  const ask = () =>
-    dialog.confirm({
-      title: t('leave.title'),
-      message: t('leave.message'),
-      tone: 'danger',
-      confirmLabel: t('leave.discard'),
-      cancelLabel: t('leave.stay'),
-    });
+  useEffect(() => {
+    allowed.current = false;
+  }, [isDirty]);
   usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
-    if (allowed.current || (await ask())) navigation.dispatch(data.action);
+    if (allowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -7,6 +7,8 @@ export interface RouteEntry {
   screen: ComponentType;
   /** The web address under /app/, with `:name` for each required parameter. */
   path: string;
+  /** The addresses of the screens in a navigator that this screen holds. */
+  screens?: Record<string, string>;
   access: Access;
   tab?: true;
 }
