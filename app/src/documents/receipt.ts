@@ -7,7 +7,7 @@ import {
   type Language,
   type Payment,
 } from '@takhti/domain';
-import { dueName } from '../components/fees/dueName';
+import { dueName, receiptName } from '../components/fees/names';
 import { i18n } from '../locales';
 import { html, type Html } from './html';
 import { letterhead, type Page } from './page';
@@ -49,7 +49,7 @@ function receipt({ payment, collector, language }: ReceiptFacts, copy?: 'office'
     <div class="line">
       <p>
         <span class="capital">${t('receipt.feeReceipt')}</span><br />
-        <span class="large">${payment.receiptNo ?? t('receipt.pendingNumber')}</span>
+        <span class="large">${receiptName(payment, language)}</span>
       </p>
       <div class="figure">${fact(t('date'), formatDay(payment.date, language))}</div>
     </div>

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import {
+  later,
   NO_MONEY,
   read,
   subtractMoney,
@@ -40,6 +41,12 @@ export const remainingOfAll = (openDues: readonly Due[]): Money =>
 
 export const outstandingOf = (source: Book | Reader, studentId: Id): Money =>
   remainingOfAll(openDuesOf(source, studentId));
+
+/** What a parent at the desk most likely pays: all up to the month or, with that paid, the next month owed. */
+export function usualAmountOf(openDues: readonly Due[], month: Month): Money {
+  const through = later(month, openDues[0]?.month ?? month);
+  return remainingOfAll(openDues.filter((due) => due.month <= through));
+}
 
 export type NewDue = Pick<
   Due,

@@ -4,8 +4,8 @@ import { expectedOf } from './dues';
 import type { Due } from './rows';
 
 export interface FeeEffect {
-  /** Each due whose amount changes, as it would stand. A fall is negative. */
-  lines: { due: Due; change: Money }[];
+  /** Each due whose amount changes, as it would stand. A fall is negative. `credit` is what a move gives it. */
+  lines: { due: Due; change: Money; credit: Money | undefined }[];
   students: number;
   total: Money;
 }
@@ -15,7 +15,10 @@ export function feeEffectOf({ dues = [] }: Changes): FeeEffect {
   const lines = dues.flatMap(({ before, after }) => {
     if (!after) return [];
     const change = subtractMoney(expectedOf(after), before ? expectedOf(before) : NO_MONEY);
-    return before && change === NO_MONEY ? [] : { due: after, change };
+    const credit = after.reductions.find(
+      (it) => it.kind === 'move' && !before?.reductions.some(({ at }) => at === it.at),
+    )?.amount;
+    return before && change === NO_MONEY ? [] : { due: after, change, credit };
   });
   return {
     lines: sortBy(lines, [({ due }) => due.dueDate]),

@@ -9,7 +9,7 @@ import {
   type Money,
   type Month,
 } from '../core';
-import type { Student } from '../people/rows';
+import { directoryOf, type Listing } from '../people/directory';
 import { expectedOf, isOpen, remainingOf, remainingOfAll } from './dues';
 import { emptyMonthTotal } from './monthTotals';
 import type { Due } from './rows';
@@ -45,27 +45,27 @@ export function monthFigures(book: Book, month: Month): Record<FeeFigure, Money>
   return { expected, collected, pending: subtractMoney(expected, collected), received, older };
 }
 
-export interface Debtor {
-  student: Student;
+export interface Debtor extends Listing {
   /** Open, and of the month or before it. */
   dues: Due[];
-  /** The earliest day by which one of them was to be paid. */
-  payBy: Day;
+  /** The one of them that was to be paid first. */
+  oldest: Due;
 }
 
-/** Those who have owed longest come first. Sums are left to the few rows that are on the screen. */
+/** Those who have owed longest come first, and then by name. Sums are left to the rows on the screen. */
 export function debtorsOf(book: Book, month: Month): Debtor[] {
   const owed = new Map<Id, Due[]>();
   for (const due of book.dues.values())
     if (isOpen(due) && due.month <= month) addTo(owed, due.studentId, due);
 
-  const ranked: (Debtor & { rank: string })[] = [];
-  for (const [studentId, dues] of owed) {
-    const student = book.students.get(studentId);
-    const { payBy } = dues.reduce((a, b) => (b.payBy < a.payBy ? b : a));
-    if (student) ranked.push({ student, dues, payBy, rank: payBy + student.name.toLowerCase() });
+  const byDay = new Map<Day, Debtor[]>();
+  for (const listing of directoryOf(book.students)) {
+    const dues = owed.get(listing.student.id);
+    if (!dues) continue;
+    const oldest = dues.reduce((a, b) => (b.payBy < a.payBy ? b : a));
+    addTo(byDay, oldest.payBy, { ...listing, dues, oldest });
   }
-  return ranked.sort((a, b) => (a.rank < b.rank ? -1 : Number(a.rank > b.rank)));
+  return [...byDay.keys()].sort().flatMap((day) => byDay.get(day) ?? []);
 }
 
 /** Enrolments that the monthly job has not reached, as after downtime or on a phone that is offline. */

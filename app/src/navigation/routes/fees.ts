@@ -1,3 +1,8 @@
+import { FeePlansScreen } from '../../screens/owner/fees/FeePlansScreen';
+import { FeeRowsScreen } from '../../screens/owner/fees/FeeRowsScreen';
+import { MoveBatchScreen } from '../../screens/owner/fees/MoveBatchScreen';
+import { PaymentFormScreen } from '../../screens/owner/fees/PaymentFormScreen';
+import { ReceiptScreen } from '../../screens/owner/fees/ReceiptScreen';
 import type { RouteTable } from './routeTable';
 
 export type FeesParams = {
@@ -11,4 +16,10 @@ export type FeesParams = {
   MoveBatch: { enrolmentId: string };
 };
 
-export const feesRoutes: RouteTable<FeesParams> = {};
+export const feesRoutes: RouteTable<FeesParams> = {
+  FeeRows: { screen: FeeRowsScreen, path: 'fees/:month/:figure', access: 'owner' },
+  PaymentForm: { screen: PaymentFormScreen, path: 'students/:studentId/pay', access: 'owner' },
+  Receipt: { screen: ReceiptScreen, path: 'students/:studentId/receipts/:paymentId', access: 'owner' },
+  FeePlans: { screen: FeePlansScreen, path: 'fee-plans', access: 'owner' },
+  MoveBatch: { screen: MoveBatchScreen, path: 'enrolments/:enrolmentId/move', access: 'owner' },
+};
