@@ -28,7 +28,7 @@ export const endpointsOf = (api: Api) => ({
   account: () => having('user', api.get<Account>('/account')),
   deleteAccount: () => api.delete('/account'),
   createInstitute: (form: NewInstitute) => having('user', api.post<Account>('/institute', form)),
-  leaveInstitute: () => api.post('/institute/leave'),
+  leaveInstitute: () => having('user', api.post<Account>('/institute/leave')),
   deleteInstitute: (name: string) => api.delete('/institute', { name }),
 
   history: async (query: HistoryQuery) =>

@@ -52,14 +52,7 @@ export function createAccount({ store, server, outbox, checkpoint }: Parts) {
       return !result.ok && result.problem.code === 'alreadyInInstitute' ? refresh() : result;
     },
 
-    leaveInstitute: () =>
-      attempt(() =>
-        learn(async () => {
-          await server.leaveInstitute();
-          return { user: store.getState().session.user ?? refuse('signedOut'), member: null };
-        }),
-      ),
-
+    leaveInstitute: () => attempt(() => learn(server.leaveInstitute)),
     deleteAccount: () => attempt(() => destroy(server.deleteAccount)),
     deleteInstitute: (name: string) => attempt(() => destroy(() => server.deleteInstitute(name))),
   };
