@@ -66,7 +66,8 @@ describe.each(Object.entries(implementations))('%s', (_, open) => {
     const tutor = await tutorOf([batchId]);
     expect(tutor.member).toMatchObject({ role: 'tutor', instituteId: owner.member.instituteId });
     await owner.do('member.remove', { memberId: tutor.member.id });
-    for (const user of [newcomer, tutor]) expect(await user.request('GET', '/sync')).toMatchObject(failed(403, 'noInstitute'));
+    for (const user of [newcomer, tutor])
+      expect(await user.request('GET', '/sync')).toMatchObject(failed(403, 'noInstitute'));
   });
 
   test('a push meant for another institute changes nothing', async () => {
@@ -78,11 +79,22 @@ describe.each(Object.entries(implementations))('%s', (_, open) => {
 
   test('a pull gives a working set, then only what changed', async () => {
     const first = await owner.pull();
-    expect(first).toMatchObject({ reset: true, member: owner.member, serverTime: now, emailReady: false, waitingMessages: 0 });
+    expect(first).toMatchObject({
+      reset: true,
+      member: owner.member,
+      serverTime: now,
+      emailReady: false,
+      waitingMessages: 0,
+    });
     expect(first.rows.dues).toMatchObject([{ studentId, amount: '2000.00', status: 'pending' }]);
 
     const quiet = await owner.pull(first.cursor);
-    expect([quiet.cursor, quiet.reset, quiet.rows, quiet.waitingMessages]).toEqual([first.cursor, false, {}, undefined]);
+    expect([quiet.cursor, quiet.reset, quiet.rows, quiet.waitingMessages]).toEqual([
+      first.cursor,
+      false,
+      {},
+      undefined,
+    ]);
 
     await owner.do('sheet.save', sheet('absent'));
     const next = await owner.pull(first.cursor);
@@ -114,7 +126,10 @@ describe.each(Object.entries(implementations))('%s', (_, open) => {
   test('POST /payments shares its verdicts with POST /sync', async () => {
     const command = owner.command('payment.record', payment('500'));
     const { id } = command;
-    expect(await owner.ok('POST', '/payments', { id, ...command.payload })).toEqual({ id, receiptNo: 'R-2026-0001' });
+    expect(await owner.ok('POST', '/payments', { id, ...command.payload })).toEqual({
+      id,
+      receiptNo: 'R-2026-0001',
+    });
     expect((await owner.push([command])).verdicts).toEqual([{ id, ok: true, receiptNo: 'R-2026-0001' }]);
     const tooMuch = { id: deriveId('too much', id), ...payment('1600') };
     expect(await owner.request('POST', '/payments', tooMuch)).toMatchObject(failed(422, 'overpayment'));
@@ -132,7 +147,10 @@ describe.each(Object.entries(implementations))('%s', (_, open) => {
     const { rows, cursor } = await tutor.pull();
     expect(rows.batches).toMatchObject([{ id: batchId }]);
     expect(JSON.stringify(rows)).not.toMatch(/2000\.00|"dues"|monthlyFee|feeOverride/);
-    const paying = await tutor.request('POST', '/payments', { id: deriveId('by tutor', other), ...payment('1') });
+    const paying = await tutor.request('POST', '/payments', {
+      id: deriveId('by tutor', other),
+      ...payment('1'),
+    });
     expect(paying).toMatchObject(failed(403, 'ownersOnly'));
 
     await owner.do('member.assign', { memberId: tutor.member.id, batchIds: [other] });
@@ -145,7 +163,10 @@ describe.each(Object.entries(implementations))('%s', (_, open) => {
     await owner.do('test.create', old);
     await owner.do('sheet.save', sheet('absent'));
     expect((await owner.pull()).rows.tests).toBeUndefined();
-    const { rows } = await owner.ok('GET', `/history?of=batch&batchId=${batchId}&from=2026-01-01&to=${TODAY}`);
+    const { rows } = await owner.ok(
+      'GET',
+      `/history?of=batch&batchId=${batchId}&from=2026-01-01&to=${TODAY}`,
+    );
     expect(rows).toMatchObject({ tests: [old], sessions: [{ id: regularSessionId(batchId, TODAY) }] });
   });
 });

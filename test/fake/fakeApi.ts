@@ -47,7 +47,8 @@ const failure = (problem, status = STATUSES[problem.code] ?? 422) => ({
   body: { problem, message: describeProblem(problem) },
 });
 
-const byTable = (listOf) => pickBy(Object.fromEntries(TABLES.map((name) => [name, listOf(name)])), (list) => list.length);
+const byTable = (listOf) =>
+  pickBy(Object.fromEntries(TABLES.map((name) => [name, listOf(name)])), (list) => list.length);
 
 function visibleTo(member: Membership, book: Book): Book {
   if (member.role === 'owner') return book;
@@ -114,7 +115,9 @@ export class FakeApi extends TestInstitute {
         return verdict.ok ? ok({ id, receiptNo: verdict.receiptNo }) : failure(verdict.problem, 422);
       }
       case 'GET /history':
-        return ok({ rows: rowsOf(select(visibleTo(member, this.book), historyRows(historyQuery.parse(query)))) });
+        return ok({
+          rows: rowsOf(select(visibleTo(member, this.book), historyRows(historyQuery.parse(query)))),
+        });
       default:
         return refuse('notFound');
     }
@@ -125,8 +128,12 @@ export class FakeApi extends TestInstitute {
   private accountOf(email: string): Account {
     const user = { id: deriveId('user', email), email, name: email.replace(/@.*/, '') };
     const row = [...this.book.members.values()].find((it) => it.email === email && it.status !== 'removed');
-    if (row?.status === 'invited') this.book = mergeRows(this.book, { members: [{ ...row, name: user.name, status: 'active' }] });
-    return { user, member: row ? { id: row.id, role: row.role, instituteId: instituteOf(this.book).id } : null };
+    if (row?.status === 'invited')
+      this.book = mergeRows(this.book, { members: [{ ...row, name: user.name, status: 'active' }] });
+    return {
+      user,
+      member: row ? { id: row.id, role: row.role, instituteId: instituteOf(this.book).id } : null,
+    };
   }
 
   private judge(member: Membership, command: CommandEnvelope): Verdict {
@@ -144,7 +151,9 @@ export class FakeApi extends TestInstitute {
     const payment = this.book.payments.get(id);
     if (!payment || payment.receiptNo) return { id, ok: true };
     const year = receiptYearOf(payment.date);
-    const numbered = [...this.book.payments.values()].filter((it) => it.receiptNo && receiptYearOf(it.date) === year);
+    const numbered = [...this.book.payments.values()].filter(
+      (it) => it.receiptNo && receiptYearOf(it.date) === year,
+    );
     const receiptNo = formatReceiptNo(year, numbered.length + 1);
     this.book = mergeRows(this.book, { payments: [{ ...payment, receiptNo }] });
     return { id, ok: true, receiptNo };
@@ -156,7 +165,8 @@ export class FakeApi extends TestInstitute {
     this.cursors.set(cursor, this.book);
 
     const [before, after] = [known && visibleTo(member, known), visibleTo(member, this.book)];
-    const reset = !before || (member.role === 'tutor' && !isEqual([...before.batches.keys()], [...after.batches.keys()]));
+    const reset =
+      !before || (member.role === 'tutor' && !isEqual([...before.batches.keys()], [...after.batches.keys()]));
     const rows = reset
       ? rowsOf(select(after, workingSet(dayOf(this.now))))
       : byTable((name) => [...after[name].values()].filter((row) => !isEqual(row, before[name].get(row.id))));
@@ -168,7 +178,9 @@ export class FakeApi extends TestInstitute {
       member,
       serverTime: this.now,
       emailReady: false,
-      ...((reset || rows.messages) && { waitingMessages: [...after.messages.values()].filter(isWaiting).length }),
+      ...((reset || rows.messages) && {
+        waitingMessages: [...after.messages.values()].filter(isWaiting).length,
+      }),
     };
   }
 }

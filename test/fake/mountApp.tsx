@@ -14,7 +14,10 @@ export { FakeApi, OWNER } from './fakeApi';
 const SLOW_START = { timeout: 30_000 };
 
 /** Renders the whole app under jest against a fake API, signs in and waits for Home. */
-export async function mountApp(api: FakeApi, { as = OWNER, ...overrides }: { as?: string } & Partial<Services> = {}) {
+export async function mountApp(
+  api: FakeApi,
+  { as = OWNER, ...overrides }: { as?: string } & Partial<Services> = {},
+) {
   const line = new FakeLine(api);
   axios.defaults.adapter = line.adapter;
   const services: Services = {

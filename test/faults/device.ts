@@ -1,6 +1,13 @@
 import type { CommandType, Id, Instant, PayloadOf } from '@takhti/domain';
 import { randomUUID } from 'node:crypto';
-import { openClient, selectAttention, selectBook, selectPendingIds, type Client, type Ports } from '../../app/src/store';
+import {
+  openClient,
+  selectAttention,
+  selectBook,
+  selectPendingIds,
+  type Client,
+  type Ports,
+} from '../../app/src/store';
 import { Disk } from './disk';
 
 type Options = Pick<Ports, 'apiUrl' | 'adapter'> & {
