@@ -2,7 +2,7 @@ export { useServices } from '../services/ServicesProvider';
 export type { AttentionItem, Save, SaveResult } from '../store';
 export { useActor, useBook, useInstitute, useNow, useToday } from './useBook';
 export { useCommandForm } from './useCommandForm';
-export { useDraft, type StoredDraft } from './useDraft';
+export { useDraft, useHasDraft, type StoredDraft } from './useDraft';
 export { useHistory, type History } from './useHistory';
 export { usePreferences } from './usePreferences';
 export { useApi, useRemote } from './useRemote';

@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
-import { drafts } from '../store';
+import { useCallback, useMemo } from 'react';
+import { drafts, type State } from '../store';
 import { useClient } from '../store/device/ClientProvider';
 import { useActor } from './useBook';
+import { useShown } from './useShown';
 
 export interface StoredDraft<Value> {
   /** What was left here when the screen opened. */
@@ -10,10 +11,17 @@ export interface StoredDraft<Value> {
   clear(): void;
 }
 
+const useKey = (name: string) => `${useActor().memberId}/${name}`;
+
+export function useHasDraft(name: string): boolean {
+  const key = useKey(name);
+  return useShown(useCallback((state: State) => key in state.drafts.byKey, [key]));
+}
+
 /** Unsaved work, as plain JSON, that outlives the app being closed. Writing it redraws nothing. */
 export function useDraft<Value>(name: string): StoredDraft<Value> {
   const { store, clock } = useClient();
-  const key = `${useActor().memberId}/${name}`;
+  const key = useKey(name);
   return useMemo(
     () => ({
       initial: store.getState().drafts.byKey[key]?.value as Value | undefined,
