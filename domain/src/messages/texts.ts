@@ -23,7 +23,9 @@ export const groupMessages = (messages: readonly Message[], keyOf: (message: Mes
 /** Absences come first. */
 export const urgencyOf = ({ wording }: Message): number => WORDINGS.indexOf(wording);
 
-const postValues = (post: Post, language: Language): PlaceholderValues => ({
+type PostContent = Omit<Post, 'id' | 'batchIds' | 'createdBy'>;
+
+const postValues = (post: PostContent, language: Language): PlaceholderValues => ({
   title: post.title,
   body: post.body,
   date: formatDay(dayOf(post.createdAt), language, 'long'),
@@ -110,7 +112,7 @@ export const writeText = (source: Book | Reader, messages: readonly Message[]): 
   joinTexts(writePassages(source, messages).map(({ text }) => text));
 
 /** A post as it goes to a batch's group chat. */
-export function writeForGroup(source: Book | Reader, post: Post, batchId: Id): string {
+export function writeForGroup(source: Book | Reader, post: PostContent, batchId: Id): string {
   const { name, language } = instituteOf(source);
   return fillTemplate(templateText(source, post.type), {
     institute: name,
