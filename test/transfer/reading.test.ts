@@ -140,7 +140,9 @@ it('finds names and phones in rows pasted without a header, and never money', as
 });
 
 it('holds back a name whose script was lost in saving', async () => {
-  expect((await preview('Name,Mobile\n??????? ????,9000000055')).verdicts).toEqual([['??????? ????', 'lettersLost']]);
+  expect((await preview('Name,Mobile\n??????? ????,9000000055')).verdicts).toEqual([
+    ['??????? ????', 'lettersLost'],
+  ]);
 });
 
 const edited = (workbook, edit) => {

@@ -74,9 +74,6 @@ export const rosterEntry = z
   );
 export type RosterEntry = z.output<typeof rosterEntry>;
 
-/** The body of an import. Its id makes a repeat after a lost reply harmless. */
-export const importRequest = z.object({ id: idField, roster: z.unknown() });
-
 /** By `nameKey`. A running batch wins over an archived one of the same name. */
 export const batchesByName = (source: Book | Reader): Map<string, Batch> =>
   new Map(
@@ -233,3 +230,12 @@ export const importRoster = defineCommand({
     });
   },
 });
+
+/** Its id makes a repeat after a lost reply harmless. The rule itself checks the roster. */
+export const importRequest = z.object({
+  id: idField,
+  roster: z.custom<z.input<typeof importRoster.payload>>(),
+});
+
+/** How many of each were added. */
+export type ImportReply = Record<'students' | 'enrolments' | 'batches', number>;
