@@ -10,6 +10,7 @@ import {
   type Book,
   type Instant,
   type Reader,
+  type Selection,
 } from '../core';
 import { OPEN_STATUSES } from '../fees/rows';
 import { instituteOf } from '../institute/settings';
@@ -28,6 +29,8 @@ export const EMAIL_ATTEMPTS = BACKOFF_MS.length + 1;
 /** Longer than any attempt, so only an email whose worker died is taken up again. */
 export const EMAIL_CLAIM_MS = 10 * MINUTE_MS;
 
+const MOST_IN_A_LETTER = 100;
+
 export interface Letter {
   to: string;
   sender: string;
@@ -40,6 +43,23 @@ const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 
 const emailsDue = (rows: Reader, to: string, now: Instant): Message[] =>
   rows.all('messages').filter((it) => it.to === to && it.status === 'queued' && it.sendAfter <= now);
+
+const dueRows = (to: string, now: Instant) =>
+  messageRows({
+    channel: ['email'],
+    status: ['queued'],
+    to: [to],
+    sendAfter: { to: now },
+    top: { count: MOST_IN_A_LETTER, by: ['createdAt', 'id'] },
+  });
+
+export const letterRows = (to: string, now: Instant): Selection =>
+  combine(dueRows(to, now), {
+    institutes: [{}],
+    students: [{ parentEmail: [to] }],
+    dues: [{ studentId: among('students'), status: OPEN_STATUSES }],
+    templates: [{}],
+  });
 
 /** The one email that carries everything due to an address. */
 export function writeLetter(source: Book | Reader, to: string, now: Instant): Letter | null {
@@ -66,16 +86,11 @@ export function writeLetter(source: Book | Reader, to: string, now: Instant): Le
 
 const serversOwn = { access: 'owner', offline: false } as const;
 
-/** Counts an attempt and keeps other workers off an address's emails. Its rows are also what `writeLetter` reads. */
+/** Counts an attempt and keeps other workers off an address's emails. */
 export const claimEmails = defineCommand({
   ...serversOwn,
   payload: z.object({ to: z.string() }),
-  needs: ({ to }, { now }) =>
-    combine(messageRows({ channel: ['email'], status: ['queued'], to: [to], sendAfter: { to: now } }), {
-      students: [{ parentEmail: [to] }],
-      dues: [{ studentId: among('students'), status: OPEN_STATUSES }],
-      templates: [{}],
-    }),
+  needs: ({ to }, { now }) => dueRows(to, now),
   run(draft, { to }, { now }) {
     for (const email of emailsDue(draft, to, now)) {
       if (!isStillTrue(draft, email)) withdraw(draft, [email]);

@@ -94,14 +94,15 @@ export function reminderRoundAt(
   return { payBy: offsets.map((days) => addDays(today, days)), startsAt };
 }
 
-/** The server's own rule. Run again later in the day it catches up, but leaves out dues made since the hour. */
+/** The server's own rule. Run again later in the day it catches up, but not on dues that staff have entered since the hour. */
 export const scheduledReminders = defineCommand({
   access: 'owner',
   offline: false,
   payload: reminderRound,
   needs: ({ payBy }) => reminderRows({ payBy }),
   run(draft, { payBy, startsAt }, context) {
-    const isChased = (due: Due) => isOpen(due) && payBy.includes(due.payBy) && due.createdAt <= startsAt;
+    const isChased = (due: Due) =>
+      isOpen(due) && payBy.includes(due.payBy) && (due.createdBy === null || due.createdAt <= startsAt);
     remind(draft, draft.all('dues').filter(isChased), context);
   },
 });

@@ -38,7 +38,7 @@ export const GONE_STATUSES = ['opened', 'sent'] as const;
 /** `withdrawn` stopped being true, and `discarded` was dropped by a person. */
 export const MESSAGE_STATUSES = [...WAITING_STATUSES, ...GONE_STATUSES, 'withdrawn', 'discarded'] as const;
 
-/** Why an email attempt failed. The mail server's own words stay in the server's log. */
+/** Why an email attempt failed. The mail server's own words, which can name its host, are not passed on. */
 export const EMAIL_FAULTS = ['address', 'refused', 'unreachable', 'timeout'] as const;
 export type EmailFault = (typeof EMAIL_FAULTS)[number];
 

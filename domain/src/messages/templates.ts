@@ -65,7 +65,7 @@ export function templateProblem(id: TemplateId, text: string): Problem | null {
   if (unknown !== undefined)
     return { code: 'placeholderUnknown', field: 'text', values: { name: `{${unknown}}` } };
   const essential = ESSENTIAL[id];
-  if (essential && !used.includes(essential))
+  if (essential && used.filter((name) => name === essential).length !== 1)
     return { code: 'placeholderNeeded', field: 'text', values: { name: `{${essential}}` } };
   return null;
 }

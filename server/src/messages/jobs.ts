@@ -1,3 +1,5 @@
 import type { Job } from '../jobs/job';
+import { emailJob } from './emailJob';
+import { remindersJob } from './remindersJob';
 
-export const messageJobs: Job[] = [];
+export const messageJobs: Job[] = [remindersJob, emailJob];

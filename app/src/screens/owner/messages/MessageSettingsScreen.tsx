@@ -40,8 +40,7 @@ export function MessageSettingsScreen() {
     schema: setMessaging.payload,
     defaultValues: pick(institute, setMessaging.payload.keyof().options),
     save: (values) => save('institute.setMessaging', values),
-    onSaved(_, values) {
-      form.reset(values);
+    onSaved() {
       toast.success(t('common:saved'));
     },
   });
