@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { monthlyFeeOf, outstandingOf } from '@takhti/domain';
 import { omit, pick, sortBy } from 'es-toolkit';
 import readXlsxFile from 'read-excel-file/node';
@@ -10,7 +9,7 @@ const api = await TestServer.start();
 afterAll(() => api.stop());
 beforeEach(() => api.goTo(TODAY));
 
-const send = (owner, roster) => owner.request('POST', '/import', { id: randomUUID(), roster });
+const send = (owner, roster) => owner.request('POST', '/import', roster);
 const all = (book, table) => [...book[table].values()];
 
 describe('an import', () => {

@@ -6,7 +6,7 @@ const SEPARATORS = ['\t', ';', '|', ','];
 
 /** CSV or pasted rows. */
 export function readText(typed: string): Grid {
-  const text = typed.replace(/\r\n?/g, '\n');
+  const text = typed.replace(/\r\n?/g, '\n').trimEnd();
   // Titles and amounts like 1,00,000 mislead a guess by counting, so the header decides where there is one.
   const trials = SEPARATORS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROWS });

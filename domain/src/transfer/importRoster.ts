@@ -231,11 +231,7 @@ export const importRoster = defineCommand({
   },
 });
 
-/** Its id makes a repeat after a lost reply harmless. The rule itself checks the roster. */
-export const importRequest = z.object({
-  id: idField,
-  roster: z.custom<z.input<typeof importRoster.payload>>(),
-});
+export type Roster = z.input<typeof importRoster.payload>;
 
 /** How many of each were added. */
 export type ImportReply = Record<'students' | 'enrolments' | 'batches', number>;

@@ -2,7 +2,6 @@ import {
   dayOf,
   exportQuery,
   IMPORT_LIMITS,
-  importRequest,
   importRoster,
   XLSX_TYPE,
   type Change,
@@ -36,9 +35,8 @@ export function transferRoutes({ pool, writer, clock }: ServerContext): Router {
       ownersOnly,
       jsonBody(IMPORT_LIMITS.requestBytes),
       async (request: Request, response: Response) => {
-        const { id, roster } = parse(importRequest, request.body);
         const { students, enrolments, batches } = changesOf(
-          await writer.rule(ownerOf(request), importRoster, roster, id),
+          await writer.rule(ownerOf(request), importRoster, request.body),
         );
         response.json({
           students: added(students),
