@@ -31,7 +31,7 @@ test('the clock moves the app and the server, runs the jobs, and outlives an off
   await page.getByRole('button', { name: 'Set clock' }).click();
 
   await expect(strip).toContainText('1 Dec 2026');
-  expect(await sql('select month from dues order by month')).toEqual([
+  expect(await sql('select month from fee_dues order by month')).toEqual([
     { month: '2026-11' },
     { month: '2026-12' },
   ]);
