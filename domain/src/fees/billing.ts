@@ -23,7 +23,7 @@ import {
 import { enrolmentsIn, lastsUntil } from '../people/roster';
 import type { Enrolment } from '../people/rows';
 import { dueDateOf, GRACE_DAYS, issueDue } from './dues';
-import { reissueDue } from './moves';
+import { carrierOf, reissueDue } from './moves';
 import { skipDue } from './reductions';
 import type { Due, Skip } from './rows';
 
@@ -33,10 +33,11 @@ type Seat = Pick<Enrolment, 'studentId' | 'batchId'>;
 export const monthlyDueId = ({ studentId, batchId }: Seat, month: Month): Id =>
   deriveId('due', studentId, batchId, month);
 
+/** Leaves out any that now pays for another batch. */
 export const monthlyDuesFrom = (draft: Draft, seat: Seat, month: Month): Due[] =>
   draft
     .where('dues', 'studentId', seat.studentId)
-    .filter((due) => due.month >= month && due.id === monthlyDueId(seat, due.month));
+    .filter((due) => due.month >= month && due.id === monthlyDueId(seat, due.month) && !carrierOf(draft, due));
 
 /** Whether any spell in the batch has a day in the month. */
 export const attendsIn = (draft: Draft, { batchId, studentId }: Seat, month: Month): boolean =>

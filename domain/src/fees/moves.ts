@@ -17,6 +17,10 @@ import { expectedOf } from './dues';
 import { isLapse, reduceDue, rework, withCarried } from './reductions';
 import type { Due, Reduction } from './rows';
 
+/** The due of another batch that this one has been carried into. */
+export const carrierOf = (draft: Draft, { id, studentId }: Due): Due | undefined =>
+  draft.where('dues', 'studentId', studentId).find((due) => due.reductions.some(({ carries }) => carries === id));
+
 /** A credit for a whole month is worth no more than what the old dues still ask for. */
 function creditOf(draft: Draft, { amount, carries }: Reduction): Money {
   const carried = carries && draft.get('dues', carries);
@@ -63,15 +67,14 @@ export function reissueDue(
   due: Due,
   { amount, ...terms }: Pick<Due, 'enrolmentId' | 'label' | 'amount' | 'payBy'>,
 ): boolean {
-  const lends = ({ carries }: Reduction) => carries === due.id;
-  const borrower = draft.where('dues', 'studentId', due.studentId).find((it) => it.reductions.some(lends));
-  if (!borrower && !due.reductions.some(isLapse)) return false;
+  const carrier = carrierOf(draft, due);
+  if (!carrier && !due.reductions.some(isLapse)) return false;
 
-  if (borrower)
+  if (carrier)
     rework(
       draft,
-      borrower,
-      borrower.reductions.filter((it) => !lends(it)),
+      carrier,
+      carrier.reductions.filter(({ carries }) => carries !== due.id),
     );
   const kept = due.reductions
     .filter((it) => !isLapse(it) && (it.kind !== 'move' || it.carries))
