@@ -7,7 +7,10 @@ import { useDialog } from '../DialogProvider';
  * Asks before a changed screen is left. Given `form.formState`, it lets the submit handler leave freely.
  * Given a boolean, call the function that it returns just before leaving after a save.
  */
-export function useLeaveGuard(state: boolean | { isDirty: boolean; isSubmitting: boolean }) {
+export function useLeaveGuard(
+  state: boolean | { isDirty: boolean; isSubmitting: boolean },
+  onDiscard?: () => void,
+) {
   const { confirmDiscard } = useDialog();
   const navigation = useNavigation();
   const allowed = useRef(false);
@@ -18,7 +21,11 @@ export function useLeaveGuard(state: boolean | { isDirty: boolean; isSubmitting:
     allowed.current = false;
   }, [isDirty]);
   usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
-    if (allowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!allowed.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {
