@@ -1,7 +1,7 @@
 import type { Id, Mark, SheetLine, TappedMarks } from '@takhti/domain';
 import { omit } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useDraft, type StoredDraft } from '../../hooks';
+import { useDraft, useHasDraft, type StoredDraft } from '../../hooks';
 
 const draftName = (sessionId: Id) => `sheet/${sessionId}`;
 
@@ -41,4 +41,4 @@ export function useTaps(sessionId: Id): Taps {
   return useMemo(() => createTaps(stored), [stored]);
 }
 
-export const useHasUnsavedMarks = (sessionId: Id) => !!useDraft(draftName(sessionId)).initial;
+export const useHasUnsavedMarks = (sessionId: Id) => useHasDraft(draftName(sessionId));

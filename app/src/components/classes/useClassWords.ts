@@ -1,4 +1,4 @@
-import { addDays, MARKS, type Day, type MarkCounts, type Timetable } from '@takhti/domain';
+import { addDays, type Day, type Timetable } from '@takhti/domain';
 import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ export const dotted = (...parts: (string | false | null | undefined)[]) => compa
 
 const sundayLast = (a: number, b: number) => (a || 7) - (b || 7);
 
-/** How days, hours and counts of marks read on every screen about classes. */
+/** How days and hours read on every screen about classes. */
 export function useClassWords() {
   const { t } = useTranslation(['classes', 'common']);
   const format = useFormat();
@@ -28,10 +28,6 @@ export function useClassWords() {
       },
       weekdays: ({ weekdays }: Timetable) =>
         weekdays.length === 7 ? t('everyDay') : [...weekdays].sort(sundayLast).map(format.weekday).join(', '),
-      counts: (counts: Partial<MarkCounts>) =>
-        MARKS.flatMap((mark) => (counts[mark] ? t(`counted.${mark}`, { count: counts[mark] }) : [])).join(
-          ', ',
-        ),
     };
   }, [t, format, today]);
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Screen, Segments, useLayout, usePageInsets } from '../../../components';
 import { BatchGone } from '../../../components/classes/BatchGone';
+import { BatchWork } from '../../../components/messages/BatchWork';
 import { useActor, useBook } from '../../../hooks';
 import { useParams, useStack } from '../../../navigation';
 import { useReducedMotion, useTheme } from '../../../theme';
@@ -13,7 +14,7 @@ import { HolidaysTab } from './batch/HolidaysTab';
 import { RosterTab } from './batch/RosterTab';
 import { ScheduleTab } from './batch/ScheduleTab';
 
-const TAB_NAMES = ['Roster', 'Schedule', 'Holidays'] as const;
+const TAB_NAMES = ['Roster', 'Schedule', 'Holidays', 'Work'] as const;
 const Tabs = createMaterialTopTabNavigator<Record<(typeof TAB_NAMES)[number], undefined>>();
 
 function TabBar({ state, navigation }: MaterialTopTabBarProps) {
@@ -65,6 +66,7 @@ export function BatchDetailScreen() {
         <Tabs.Screen name="Roster">{() => <RosterTab batch={batch} />}</Tabs.Screen>
         <Tabs.Screen name="Schedule">{() => <ScheduleTab batch={batch} />}</Tabs.Screen>
         <Tabs.Screen name="Holidays">{() => <HolidaysTab batch={batch} />}</Tabs.Screen>
+        <Tabs.Screen name="Work">{() => <BatchWork batchId={batchId} />}</Tabs.Screen>
       </Tabs.Navigator>
     </Screen>
   );

@@ -13,11 +13,13 @@ import {
   useLayout,
 } from '../../../components';
 import { NoBatches } from '../../../components/classes/NoBatches';
+import { QueueCard } from '../../../components/messages/QueueCard';
 import { SyncButton } from '../../../components/sync';
 import { useActor, useBook, useInstitute, useNow, useSyncNow, useToday } from '../../../hooks';
 import { useFormat } from '../../../locales';
 import { QuickActions, useStack } from '../../../navigation';
 import { ClassSection } from './home/ClassSection';
+import { FirstSteps } from './home/FirstSteps';
 import { ForgottenSheets } from './home/ForgottenSheets';
 import { Greeting } from './home/Greeting';
 import { MonthFees } from './home/MonthFees';
@@ -63,6 +65,7 @@ function Dashboard() {
         </ClassSection>
         <Stack gap="lg">
           {isOwner && <MonthFees />}
+          <QueueCard />
           {others.length > 0 && (
             <ClassSection title={t('home.alsoToday')} classes={others}>
               {seeAll}
@@ -73,6 +76,15 @@ function Dashboard() {
         </Stack>
       </Columns>
     </>
+  );
+}
+
+function Welcome() {
+  return (
+    <Columns>
+      <NoBatches />
+      {useActor().role === 'owner' && <FirstSteps />}
+    </Columns>
   );
 }
 
@@ -99,7 +111,7 @@ export function HomeScreen() {
       }
       onRefresh={syncNow}
     >
-      {useBook().batches.size ? <Dashboard /> : <NoBatches />}
+      {useBook().batches.size ? <Dashboard /> : <Welcome />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { holidayOn, isLockedFor, refOf, type BatchClass } from '@takhti/domain';
+import { holidayOn, isLockedFor, MARKS, refOf, type BatchClass } from '@takhti/domain';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, Pill, Row, Text, useDialog } from '../../../../components';
+import { MARK_LOOK } from '../../../../components/classes/markLook';
 import { StatusPill } from '../../../../components/classes/StatusPill';
 import { DayTile } from '../../../../components/classes/Tiles';
 import { useClassWords } from '../../../../components/classes/useClassWords';
@@ -16,16 +17,15 @@ function CancelOrRestore({ batch, session }: BatchClass) {
   const dialog = useDialog();
   const save = useSaveOrTell();
   const notices = useNotices(batch);
-  const date = format.day(session.date, 'weekday');
-  const when = `${date}, ${format.time(session.startTime)}`;
+  const when = `${format.day(session.date, 'weekday')}, ${format.time(session.startTime)}`;
 
   async function cancel() {
     const isMarked = session.status === 'held';
     const quietly = { value: 'quietly', label: t('schedule.cancel'), tone: 'danger' } as const;
     const andTell = { value: 'andTell', label: t('schedule.cancelAndTell'), variant: 'danger' } as const;
     const choice = await dialog.choose({
-      title: t('schedule.cancelTitle', { date }),
-      message: t(isMarked ? 'schedule.cancelMarked' : 'schedule.cancelMessage'),
+      title: t('schedule.cancelTitle'),
+      message: t(isMarked ? 'schedule.cancelMarked' : 'schedule.cancelMessage', { when }),
       tone: 'danger',
       cancelLabel: t('schedule.keep'),
       options: isMarked || session.date < today ? [{ ...quietly, variant: 'danger' }] : [andTell, quietly],
@@ -73,14 +73,14 @@ export function ScheduleRow({ batch, session }: BatchClass) {
       actions={mayChange && <CancelOrRestore batch={batch} session={session} />}
     >
       {(hasStatus || extra) && (
-        <Row wrap gap="xs">
-          {status === 'held' ? (
-            <Text variant="label" color="success">
-              {words.counts(session)}
-            </Text>
-          ) : (
-            hasStatus && <StatusPill session={session} />
-          )}
+        <Row wrap gap={6}>
+          {status === 'held'
+            ? MARKS.filter((mark) => session[mark]).map((mark) => (
+                <Text key={mark} variant="label" color={MARK_LOOK[mark].tone}>
+                  {t(`counted.${mark}`, { count: session[mark] })}
+                </Text>
+              ))
+            : hasStatus && <StatusPill session={session} />}
           {extra && <Pill label={t('status.extra')} tone="violet" />}
         </Row>
       )}
