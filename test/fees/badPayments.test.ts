@@ -8,7 +8,14 @@ it('refuses bad payments on their field, saves nothing and spends no receipt num
   const owner = await api.owner();
   const studentId = await owner.student('2027-01-01', [await owner.batch()]);
   const pay = (fields) =>
-    owner.request('POST', '/payments', { id: randomUUID(), studentId, amount: '500', date: '2027-01-02', mode: 'upi', ...fields });
+    owner.request('POST', '/payments', {
+      id: randomUUID(),
+      studentId,
+      amount: '500',
+      date: '2027-01-02',
+      mode: 'upi',
+      ...fields,
+    });
   const before = await api.book(owner);
 
   for (const [field, value, code] of [

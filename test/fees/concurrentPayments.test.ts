@@ -10,7 +10,9 @@ import { TestServer } from '../support/testServer';
 const TODAY = '2026-04-15';
 
 async function startProcess(databaseUrl) {
-  const child = fork(new URL('serverProcess.ts', import.meta.url), [databaseUrl], { execArgv: ['--import', 'tsx'] });
+  const child = fork(new URL('serverProcess.ts', import.meta.url), [databaseUrl], {
+    execArgv: ['--import', 'tsx'],
+  });
   const exited = once(child, 'exit');
   onTestFinished(async () => {
     if (child.connected) child.disconnect();
@@ -51,6 +53,12 @@ it('records exactly 150 of 300 concurrent payments, each sent to both of two ser
   const payments = [...book.payments.values()];
   expect(payments.map(({ receiptNo }) => receiptNo).sort()).toEqual(numbers);
   expect(Object.values(countBy(payments, ({ studentId }) => studentId))).toEqual(Array(30).fill(5));
-  expect(countBy([...book.dues.values()], ({ status, paid }) => `${status} ${paid}`)).toEqual({ 'paid 2000.00': 30 });
-  expect(monthFigures(book, '2026-04')).toMatchObject({ collected: '60000.00', received: '60000.00', pending: '0.00' });
+  expect(countBy([...book.dues.values()], ({ status, paid }) => `${status} ${paid}`)).toEqual({
+    'paid 2000.00': 30,
+  });
+  expect(monthFigures(book, '2026-04')).toMatchObject({
+    collected: '60000.00',
+    received: '60000.00',
+    pending: '0.00',
+  });
 });

@@ -1,5 +1,15 @@
 import {
-  addDays, bookOf, EMPTY_BOOK, layOver, ledgerOf, mergeRows, monthFigures, monthlyDueId, outstandingOf, select, workingSet,
+  addDays,
+  bookOf,
+  EMPTY_BOOK,
+  layOver,
+  ledgerOf,
+  mergeRows,
+  monthFigures,
+  monthlyDueId,
+  outstandingOf,
+  select,
+  workingSet,
 } from '@takhti/domain';
 import { mapValues, range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
@@ -23,9 +33,13 @@ afterAll(() => api.stop());
 async function openInstitute() {
   api.goTo(FIRST_DAY);
   const owner = await api.owner();
-  const batches = await Promise.all(FEES.map((fee) => owner.batch({ name: `At ${fee}`, monthlyFee: rupees(fee) })));
+  const batches = await Promise.all(
+    FEES.map((fee) => owner.batch({ name: `At ${fee}`, monthlyFee: rupees(fee) })),
+  );
   const students = await Promise.all(range(STUDENTS).map(() => owner.student(FIRST_DAY, [])));
-  const paper = new PaperLedger(FIRST_DAY, (studentId, batchId, month) => monthlyDueId({ studentId, batchId }, month));
+  const paper = new PaperLedger(FIRST_DAY, (studentId, batchId, month) =>
+    monthlyDueId({ studentId, batchId }, month),
+  );
   const phone = { cache: EMPTY_BOOK, offline: EMPTY_BOOK, cursor: undefined };
 
   function take({ reset, rows, removed, cursor }) {
@@ -37,7 +51,9 @@ async function openInstitute() {
   async function send(type, payload, accepted = true, id = randomUUID()) {
     const command = owner.command(type, payload, { id });
     // Voiding is done from a receipt, online, so the phone shows only the server's answer.
-    const shown = type !== 'payment.void' && layOver(phone.cache, [command], { memberId: owner.member.id, role: 'owner' }, api.now);
+    const shown =
+      type !== 'payment.void' &&
+      layOver(phone.cache, [command], { memberId: owner.member.id, role: 'owner' }, api.now);
     const reply = await owner.push([command], phone.cursor);
     expect(reply.verdicts[0]).toMatchObject({ ok: accepted });
     take(reply);
@@ -49,10 +65,16 @@ async function openInstitute() {
 
   const choose = (list, n) => list[n % list.length];
   const joined = new Set();
-  const newBatch = (studentId, n) => choose(batches.filter((id) => !joined.has(studentId + id)), n);
+  const newBatch = (studentId, n) =>
+    choose(
+      batches.filter((id) => !joined.has(studentId + id)),
+      n,
+    );
   const refOf = ({ student, batch }) => ({
     studentId: student,
-    enrolmentId: [...phone.cache.enrolments.values()].find((it) => it.studentId === student && it.batchId === batch).id,
+    enrolmentId: [...phone.cache.enrolments.values()].find(
+      (it) => it.studentId === student && it.batchId === batch,
+    ).id,
   });
 
   const steps = {
@@ -63,7 +85,12 @@ async function openInstitute() {
       joined.add(studentId + batchId);
       const [startDate, ownFee] = [addDays(paper.today, -(size % 45)), n % 3 ? null : 500_00 + size];
       paper.enrol(studentId, batchId, ownFee ?? FEES[batches.indexOf(batchId)], startDate);
-      return send('enrolment.add', { studentIds: [studentId], batchId, startDate, feeOverride: ownFee && rupees(ownFee) });
+      return send('enrolment.add', {
+        studentIds: [studentId],
+        batchId,
+        startDate,
+        feeOverride: ownFee && rupees(ownFee),
+      });
     },
     pay(n, size) {
       const [id, studentId] = [randomUUID(), choose(students, n)];
@@ -78,10 +105,18 @@ async function openInstitute() {
       return send('payment.void', { studentId: receipt.student, paymentId: receipt.id, reason: 'Mistake' });
     },
     concede(n, size) {
-      const line = choose(students.flatMap((id) => paper.open(id)), n);
+      const line = choose(
+        students.flatMap((id) => paper.open(id)),
+        n,
+      );
       if (!line) return false;
       const amount = size % 5 ? Math.ceil(size / 3) : line.amount - line.paid;
-      const concession = { studentId: line.student, dueId: line.id, amount: rupees(amount), reason: 'Sibling' };
+      const concession = {
+        studentId: line.student,
+        dueId: line.id,
+        amount: rupees(amount),
+        reason: 'Sibling',
+      };
       return send('due.concede', concession, paper.concede(line, amount));
     },
     move(n, size) {
@@ -121,7 +156,8 @@ async function expectAgreement({ owner, students, paper, phone }) {
   }
 
   const live = [...book.payments.values()].filter(({ voided }) => !voided);
-  for (const { amount, allocations } of live) expect(sumBy(allocations, (it) => paise(it.amount))).toBe(paise(amount));
+  for (const { amount, allocations } of live)
+    expect(sumBy(allocations, (it) => paise(it.amount))).toBe(paise(amount));
   const allocations = live.flatMap((payment) => payment.allocations);
   for (const due of book.dues.values()) {
     expect(sumBy(allocations, (it) => (it.dueId === due.id ? paise(it.amount) : 0))).toBe(paise(due.paid));
@@ -136,22 +172,28 @@ async function expectAgreement({ owner, students, paper, phone }) {
   }
 }
 
-it('agrees with a paper ledger, on the server and on the phone, after every random step', { timeout: 180_000 }, async () => {
-  const kinds = 'enrol enrol pay pay pay void concede move move leave billAhead wait'.split(' ');
-  const step = fc.noBias(fc.tuple(fc.constantFrom(...kinds), fc.nat(999), fc.integer({ min: 1, max: 4000_00 })));
-  const taken = new Set();
+it(
+  'agrees with a paper ledger, on the server and on the phone, after every random step',
+  { timeout: 180_000 },
+  async () => {
+    const kinds = 'enrol enrol pay pay pay void concede move move leave billAhead wait'.split(' ');
+    const step = fc.noBias(
+      fc.tuple(fc.constantFrom(...kinds), fc.nat(999), fc.integer({ min: 1, max: 4000_00 })),
+    );
+    const taken = new Set();
 
-  await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 50 }), async (story) => {
-      const institute = await openInstitute();
-      for (const [kind, n, size] of story) {
-        institute.paper.clock++;
-        api.now += 1000;
-        if (await institute.steps[kind](n, size)) taken.add(kind);
-        await expectAgreement(institute);
-      }
-    }),
-    { seed: Number(process.env.SEED ?? 3), numRuns: Number(process.env.RUNS ?? 12), endOnFailure: true },
-  );
-  expect(taken).toEqual(new Set(kinds));
-});
+    await fc.assert(
+      fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 50 }), async (story) => {
+        const institute = await openInstitute();
+        for (const [kind, n, size] of story) {
+          institute.paper.clock++;
+          api.now += 1000;
+          if (await institute.steps[kind](n, size)) taken.add(kind);
+          await expectAgreement(institute);
+        }
+      }),
+      { seed: Number(process.env.SEED ?? 3), numRuns: Number(process.env.RUNS ?? 12), endOnFailure: true },
+    );
+    expect(taken).toEqual(new Set(kinds));
+  },
+);

@@ -79,7 +79,7 @@ export class PaperLedger {
 
   bill(seat: Seat, through = this.month) {
     const { student, batch, fee, start, lines } = seat;
-    for (let month; (month = monthPlus(start.slice(0, 7), lines.length)) <= through; ) {
+    for (let month; (month = monthPlus(start.slice(0, 7), lines.length)) <= through;) {
       const fromDate = lines.length ? 1 : +start.slice(8);
       const amount = part(fee, daysIn(month) - fromDate + 1, daysIn(month));
       const id = this.nameLine(student, batch, month);

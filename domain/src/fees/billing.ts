@@ -37,7 +37,9 @@ export const monthlyDueId = ({ studentId, batchId }: Seat, month: Month): Id =>
 export const monthlyDuesFrom = (draft: Draft, seat: Seat, month: Month): Due[] =>
   draft
     .where('dues', 'studentId', seat.studentId)
-    .filter((due) => due.month >= month && due.id === monthlyDueId(seat, due.month) && !carrierOf(draft, due));
+    .filter(
+      (due) => due.month >= month && due.id === monthlyDueId(seat, due.month) && !carrierOf(draft, due),
+    );
 
 /** Whether any spell in the batch has a day in the month. */
 export const attendsIn = (draft: Draft, { batchId, studentId }: Seat, month: Month): boolean =>

@@ -38,7 +38,7 @@ export function ledgerOf(book: Book, studentId: Id): LedgerEntry[] {
   const events = [
     ...sortBy(rows.where('dues', 'studentId', studentId), ['dueDate', 'id']).flatMap(dueEvents),
     ...sortBy(rows.where('payments', 'studentId', studentId), ['receiptNo']).flatMap(paymentEvents),
-  ];
+  ].filter(({ amount }) => amount !== NO_MONEY);
   let balance = NO_MONEY;
   return sortBy(events, ['at']).map((event) => {
     balance = (raisesBalance(event) ? addMoney : subtractMoney)(balance, event.amount);

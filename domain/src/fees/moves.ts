@@ -19,7 +19,9 @@ import type { Due, Reduction } from './rows';
 
 /** The due of another batch that this one has been carried into. */
 export const carrierOf = (draft: Draft, { id, studentId }: Due): Due | undefined =>
-  draft.where('dues', 'studentId', studentId).find((due) => due.reductions.some(({ carries }) => carries === id));
+  draft
+    .where('dues', 'studentId', studentId)
+    .find((due) => due.reductions.some(({ carries }) => carries === id));
 
 /** A credit for a whole month is worth no more than what the old dues still ask for. */
 function creditOf(draft: Draft, { amount, carries }: Reduction): Money {
@@ -59,7 +61,7 @@ export function settleCredit(draft: Draft, due: Due): void {
 }
 
 /**
- * A month is billed once, unless its due had lapsed or had been carried into another batch. Then a student
+ * A month is billed once, unless its due was waived on leaving or carried into another batch. Then a student
  * who comes back is billed afresh, and keeps what they paid and were conceded. Says whether that happened.
  */
 export function reissueDue(
@@ -68,7 +70,7 @@ export function reissueDue(
   { amount, ...terms }: Pick<Due, 'enrolmentId' | 'label' | 'amount' | 'payBy'>,
 ): boolean {
   const carrier = carrierOf(draft, due);
-  if (!carrier && !due.reductions.some(isLapse)) return false;
+  if (!carrier && !due.reductions.some(({ kind }) => kind === 'leaving')) return false;
 
   if (carrier)
     rework(

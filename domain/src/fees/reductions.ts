@@ -10,7 +10,9 @@ export const isLapse = ({ kind }: Reduction): boolean => kind === 'leaving' || k
 /** Never below what is paid. A due that is wiped out with nothing paid on it becomes waived. */
 function reduced(due: Due, reduction: Reduction): Due {
   const amount = isLapse(reduction) ? remainingOf(due) : lesserMoney(reduction.amount, remainingOf(due));
-  if (amount === NO_MONEY) return due;
+  // A lapse is noted even when it takes nothing, so that working the due out again does not revive it.
+  const isNews = isLapse(reduction) && !due.reductions.some(({ kind }) => kind === reduction.kind);
+  if (amount === NO_MONEY && !isNews) return due;
   const result: Partial<Due> =
     amount === due.amount ? { status: 'waived' } : { amount: subtractMoney(due.amount, amount) };
   return { ...due, reductions: [...due.reductions, { ...reduction, amount }], ...result };

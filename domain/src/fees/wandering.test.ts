@@ -8,13 +8,17 @@ const STEPS = ['join', 'leave', 'move', 'move', 'skip', 'unskip', 'billAhead', '
 
 // The batches cost the same, so whatever happened in April, May costs one fee for each batch attended.
 it('bills a month right after any mix of billing ahead, moving, leaving, rejoining and skipping', () => {
-  const story = fc.array(fc.tuple(fc.constantFrom(...STEPS), fc.nat(2), fc.nat(2)), { minLength: 8, maxLength: 25 });
+  const story = fc.array(fc.tuple(fc.constantFrom(...STEPS), fc.nat(2), fc.nat(2)), {
+    minLength: 8,
+    maxLength: 25,
+  });
   fc.assert(
     fc.property(fc.noBias(story), (steps) => {
       const desk = new FeeDesk();
       const { studentId } = desk;
       const batches = [desk.physics, desk.batch({ name: 'Chemistry' }), desk.batch({ name: 'Biology' })];
-      const unskip = () => desk.book.skips.forEach(({ id, month }) => desk.do('month.unskip', { skipId: id, month }));
+      const unskip = () =>
+        desk.book.skips.forEach(({ id, month }) => desk.do('month.unskip', { skipId: id, month }));
       desk.billAhead('2026-05');
 
       for (const [step, from, to] of steps) {
@@ -25,10 +29,17 @@ it('bills a month right after any mix of billing ahead, moving, leaving, rejoini
           join: () => desk.try('enrolment.add', { studentIds: [studentId], batchId, startDate: today }),
           leave: () => desk.try('enrolment.end', { ...seat, endDate: today }),
           move: () => desk.try('enrolment.move', { ...seat, batchId, startDate: today }),
-          skip: () => desk.try('month.skip', { batchId: from ? batchId : null, month: '2026-05', reason: 'Break' }),
+          skip: () =>
+            desk.try('month.skip', { batchId: from ? batchId : null, month: '2026-05', reason: 'Break' }),
           unskip,
           billAhead: () => desk.billAhead('2026-05'),
-          pay: () => desk.try('payment.record', { studentId, amount: desk.owed - 700 * to, date: today, mode: 'cash' }),
+          pay: () =>
+            desk.try('payment.record', {
+              studentId,
+              amount: desk.owed - 700 * to,
+              date: today,
+              mode: 'cash',
+            }),
         })[step]();
         expect(desk.dues.filter((due) => exceeds(due.paid, expectedOf(due)))).toEqual([]);
         expect(Number(ledgerOf(desk.book, studentId).at(-1).balance)).toBe(desk.owed);

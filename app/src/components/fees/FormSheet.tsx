@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, useDialog, useToast } from '..';
+import { BottomSheet, Button, useToast } from '..';
 
 export interface SheetProps {
   /** Whom the change is for. */
@@ -29,22 +28,11 @@ export function useSheetEnding(done: string, { onClose }: SheetProps) {
   };
 }
 
-export function FormSheet({ form, action, danger, onClose, ...sheet }: FormSheetProps) {
-  const { t } = useTranslation();
-  const dialog = useDialog();
-  const mayDiscard = () =>
-    dialog.confirm({
-      title: t('leave.title'),
-      tone: 'danger',
-      confirmLabel: t('leave.discard'),
-      cancelLabel: t('leave.stay'),
-    });
+export function FormSheet({ form, action, danger, ...sheet }: FormSheetProps) {
   return (
     <BottomSheet
       {...sheet}
-      onClose={async () => {
-        if (!form.formState.isDirty || (await mayDiscard())) onClose();
-      }}
+      dirty={form.formState.isDirty}
       footer={
         <Button
           label={action}
