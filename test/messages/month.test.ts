@@ -76,7 +76,7 @@ it.each(['UTC', 'America/New_York'])(
       if (OUTAGES.some(([from, to]) => from <= stamp && stamp < to)) await stopWorkers();
       else if (!workers.length) workers = [await start(), await start()];
       await Promise.all(workers.map((worker) => worker.runDueJobs()));
-      const reminders = catcher.inbox.splice(0).filter(({ subject }) => subject.startsWith('Fee reminder'));
+      const reminders = catcher.inbox.splice(0).filter(({ text }) => text.includes('is pending'));
       heard.push(...reminders.map(({ to, text }) => `${stamp} ${to} ${/₹[\d,]+/.exec(text)}`).sort());
     }
 
