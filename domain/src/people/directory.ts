@@ -34,7 +34,10 @@ const PHONE_LIKE = /^\+?[\d\s()-]*$/;
 const DIALLING_PREFIX = /^\+(91?)?|^(91|0)(?=\d{10}$)/;
 
 /** By any part of a phone number, a name or a parent's name. Names that start as typed come first. */
-export function searchDirectory(directory: readonly Listing[], typed: string): readonly Listing[] {
+export function searchDirectory<Item extends Listing>(
+  directory: readonly Item[],
+  typed: string,
+): readonly Item[] {
   const query = nameKey(toAsciiDigits(typed));
   if (!query) return directory;
   if (PHONE_LIKE.test(query)) {

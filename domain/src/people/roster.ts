@@ -43,7 +43,7 @@ export const studentsIn = (source: Book | Reader, batchId: Id, today: Day): Stud
 
 /** What two spellings of one name have in common. */
 export const nameKey = (name: string): string =>
-  name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+  name.normalize('NFC').trim().replace(/\s+/g, ' ').replaceAll('’', "'").toLowerCase();
 
 /** Students who share a parent's phone. */
 export const familyOf = (book: Book, parentPhone: string): readonly Student[] =>

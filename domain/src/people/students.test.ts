@@ -4,6 +4,7 @@ import {
   findNamesake,
   lastBatchesOf,
   layOver,
+  nameKey,
   outstandingOf,
   placesOf,
   rosterOn,
@@ -86,6 +87,10 @@ describe('admitting a student', () => {
     expect(findNamesake(institute.book, { name: ' tara  RAO', parentPhone }).id).toBe(studentId);
     expect(findNamesake(institute.book, { name: 'Tara Rao', parentPhone: '+919000000001' })).toBeUndefined();
   });
+});
+
+it('takes a curly apostrophe and a straight one for the same name', () => {
+  expect(nameKey('Ann D’Souza')).toBe(nameKey("ann d'souza"));
 });
 
 describe('editing a student', () => {
