@@ -56,8 +56,7 @@ export const endpointsOf = (api: Api) => ({
       const call = api.post<{ receiptNo: string }>('/payments', { id, at, ...payload }, { institute });
       return { id, ok: true, receiptNo: (await having('receiptNo', call)).receiptNo };
     } catch (error) {
-      if (error instanceof ApiFailure && error.status === 422)
-        return { id, ok: false, problem: error.problem };
+      if (error instanceof ApiFailure && error.judged) return { id, ok: false, problem: error.problem };
       throw error;
     }
   },

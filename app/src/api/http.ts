@@ -43,11 +43,12 @@ function problemIn(response: AxiosResponse | undefined): Problem {
 }
 
 export class ApiFailure extends Refusal {
-  readonly status: number | undefined;
+  /** Whether our own server read the request and judged it invalid. */
+  readonly judged: boolean;
 
   constructor(response: AxiosResponse | undefined) {
     super(problemIn(response));
-    this.status = response?.status;
+    this.judged = response?.status === 422 && !!statedProblem(response);
   }
 }
 

@@ -21,9 +21,9 @@ async function isNewInstall({ storage }: Ports): Promise<boolean> {
 
 /** The whole app but its screens and timers. It resolves once storage has been read, without the network. */
 export async function openClient(ports: Ports) {
-  const { store, flush } = await openStore(ports);
+  const { store, persistor, flush } = await openStore(ports);
   const outbox = createOutbox(store, ports.storage);
-  const clock = createClock(store, ports.now);
+  const clock = createClock(store, persistor, ports.now);
   const checkpoint = () => outbox.sweepAfter(flush);
 
   const api = createApi({

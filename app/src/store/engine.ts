@@ -1,6 +1,7 @@
 import {
   bookOf,
   dayOf,
+  LIMITS,
   mergeRows,
   QUEUE_HEAD,
   Refusal,
@@ -21,7 +22,7 @@ import { accountLearnt, synced } from './actions';
 import { findLostPayments, lostItem } from './lostPayments';
 import { idOf, type OutboxItem } from './outboxItems';
 import type { Parts } from './parts';
-import { nextPush, PUSH_BYTES } from './pushSize';
+import { nextPush } from './pushSize';
 import { countWaiting, selectAttention, selectCache, selectCursor, selectPending } from './selectors';
 import { status } from './slices';
 import type { State } from './store';
@@ -63,15 +64,15 @@ function converse({ store, server, outbox, clock }: Parts) {
     requireSameSession();
     const book = cacheAfter(store.getState(), reply);
     const before = selectCache(store.getState());
-    clock.compareWith(reply.serverTime);
+    await clock.compareWith(reply.serverTime);
     if (reply.reset) {
       for (const payment of await findLostPayments([...before.payments.values()], reply.rows, server)) {
         const queued = store.getState().outbox.items.some((item) => idOf(item) === payment.id);
         if (!queued) await outbox.add({ userId: user.id, instituteId, ...lostItem(payment) });
       }
-      requireSameSession();
     }
 
+    requireSameSession();
     const { rows, ...rest } = reply;
     const changed = TABLES.filter((name) => reply.reset || book[name] !== before[name]);
     store.dispatch(synced({ ...rest, book, changed, verdicts }));
@@ -100,21 +101,15 @@ function converse({ store, server, outbox, clock }: Parts) {
     return verdicts;
   };
 
-  const drain = async () => {
-    let budget = PUSH_BYTES;
-    for (let items; (items = nextPush(selectPending(store.getState()), budget)).length;) {
-      const sent = items;
-      const result = await attempt(() =>
-        push(
-          sent.map(({ command }) => command),
-          sent,
-        ),
-      );
-      if (result.ok) continue;
-      // A proxy may allow less than the server does.
-      if (result.problem.code === 'tooLarge' && sent.length > 1) budget /= 4;
-      else throw new Refusal(result.problem);
-    }
+  const drain = async (most: number = LIMITS.commandsPerPush): Promise<void> => {
+    const items = nextPush(selectPending(store.getState()), most);
+    if (!items.length) return;
+    const commands = items.map(({ command }) => command);
+    const result = await attempt(() => push(commands, items));
+    if (result.ok) return drain(most);
+    // A proxy may allow less than the server does.
+    if (result.problem.code === 'tooLarge' && items.length > 1) return drain(Math.ceil(items.length / 2));
+    throw new Refusal(result.problem);
   };
 
   const sync = async () => {

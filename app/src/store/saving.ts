@@ -95,6 +95,11 @@ export function createSaving({ store, outbox, clock }: Parts, engine: Engine, ne
         const item = needingAttention(id) ?? refuse('notFound');
         const { problem, ...rest } = item;
         await outbox.add({ ...rest, command: { ...item.command, id: nextIdOf(item) } }, item);
+        // A row takes its command's id, so what was refused for lack of that row must name the new one.
+        for (const other of selectAttention(store.getState())) {
+          const text = JSON.stringify(other);
+          if (text.includes(id)) await outbox.add(JSON.parse(text.replaceAll(id, nextIdOf(item))));
+        }
       }),
 
     dismiss: (...ids: Id[]) =>

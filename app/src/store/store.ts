@@ -56,7 +56,7 @@ export async function openStore({ storage, secrets }: Pick<Ports, 'storage' | 's
     await writeAll();
   }
 
-  return { store, flush };
+  return { store, persistor, flush };
 }
 
 export type Store = Awaited<ReturnType<typeof openStore>>['store'];
