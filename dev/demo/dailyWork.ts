@@ -115,7 +115,7 @@ export function scores({ book, day, number }: DemoDay): Order[] {
 }
 
 export function posts(on: DemoDay): Order[] {
-  const homework = (on.daysAgo <= 21 ? firstClassesOfWeek(on) : []).map((batch): Order => [
+  const homework = (on.daysAgo <= 14 ? firstClassesOfWeek(on) : []).map((batch): Order => [
     'post.create',
     {
       type: 'homework',

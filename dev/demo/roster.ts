@@ -120,7 +120,7 @@ export const STUDENTS = [...range(48).map(madeUpFamily), ...NAMED_FAMILIES]
       parentName,
       parentPhone: madeUpPhone(family + 1),
       parentEmail: family % 4 === 1 ? `parent${family + 1}@example.com` : null,
-      channel: family % 8 === 1 ? ('both' as const) : ('whatsapp' as const),
+      channel: family % 20 === 1 ? ('both' as const) : ('whatsapp' as const),
     })),
   )
   .map((details, index) => ({
