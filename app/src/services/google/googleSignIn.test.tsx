@@ -21,7 +21,9 @@ jest.mock('@react-native-google-signin/google-signin', () => {
   };
 });
 
-async function pressSignIn(clientIds = { webClientId: 'web' }) {
+const CLIENT_IDS = { webClientId: 'web', iosClientId: 'ios' };
+
+async function pressSignIn(clientIds = CLIENT_IDS) {
   const { SignIn } = googleSignIn(clientIds);
   let outcome;
   render(
@@ -57,6 +59,6 @@ test('says so on a phone without Play services', async () => {
 });
 
 test('forgets the account, so that the next user of the phone chooses their own', async () => {
-  await googleSignIn({ webClientId: 'web' }).forgetSignIn();
+  await googleSignIn(CLIENT_IDS).forgetSignIn();
   expect(GoogleSignin.signOut).toHaveBeenCalled();
 });

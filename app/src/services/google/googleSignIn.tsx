@@ -4,17 +4,18 @@ import {
   isErrorWithCode,
   statusCodes,
 } from '@react-native-google-signin/google-signin';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { SignInProps } from '../types';
 import type { GoogleClientIds, IdentityProvider } from './types';
 
 export function googleSignIn({ webClientId, iosClientId }: GoogleClientIds): IdentityProvider {
   // Google returns an ID token only when it is given the web client id, on Android and iOS too.
-  if (webClientId) GoogleSignin.configure({ webClientId, iosClientId });
+  const configured = !!webClientId && (Platform.OS !== 'ios' || !!iosClientId);
+  if (configured) GoogleSignin.configure({ webClientId, iosClientId });
 
   function SignIn({ busy, onToken, onError }: SignInProps) {
     async function chooseAccount() {
-      if (!webClientId) return onError('notConfigured');
+      if (!configured) return onError('notConfigured');
       try {
         await GoogleSignin.hasPlayServices();
         const response = await GoogleSignin.signIn();
@@ -41,7 +42,7 @@ export function googleSignIn({ webClientId, iosClientId }: GoogleClientIds): Ide
   return {
     SignIn,
     async forgetSignIn() {
-      if (webClientId) await GoogleSignin.signOut();
+      if (configured) await GoogleSignin.signOut();
     },
   };
 }
