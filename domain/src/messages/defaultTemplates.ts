@@ -22,8 +22,8 @@ export const DEFAULT_TEMPLATES: Record<Language, Record<TemplateId, string>> = {
       '{details}',
       'Balance: {balance}',
     ),
-    notice: signed('Notice for {batch}: {title}', '{body}', 'Date: {due}'),
-    homework: signed('Homework for {batch}: {title}', '{body}', 'Due on {due}'),
+    notice: signed('Notice for {batch}', '{title}', '{body}', 'Date: {due}'),
+    homework: signed('Homework for {batch}', '{title}', '{body}', 'Due on {due}'),
     result: signed('Result of {student} in {title} ({batch}, {date}): {marks}'),
   },
   hi: {
@@ -43,8 +43,8 @@ export const DEFAULT_TEMPLATES: Record<Language, Record<TemplateId, string>> = {
       '{details}',
       'बकाया: {balance}',
     ),
-    notice: signed('{batch} के लिए सूचना: {title}', '{body}', 'तारीख़: {due}'),
-    homework: signed('{batch} का होमवर्क: {title}', '{body}', '{due} तक पूरा करें।'),
+    notice: signed('{batch} के लिए सूचना', '{title}', '{body}', 'तारीख़: {due}'),
+    homework: signed('{batch} का होमवर्क', '{title}', '{body}', '{due} तक पूरा करें।'),
     result: signed('{title} ({batch}, {date}) में {student} का परिणाम: {marks}'),
   },
 };

@@ -61,10 +61,14 @@ export function reminderValues(
   const itemised = lines.length > 1;
   if (itemised) lines.push(`${words.total}: ${formatMoney(owedOn([...dues, ...older]))}`);
 
-  const [earliest] = dues.map(({ payBy }) => payBy).sort();
+  // Only by the last of their dates is the whole amount due.
+  const payBy = dues
+    .map((due) => due.payBy)
+    .sort()
+    .at(-1);
   const values = {
     amount: formatMoney(owedOn(dues)),
-    due: earliest ? formatDay(earliest, language) : '',
+    due: payBy ? formatDay(payBy, language) : '',
     batch: labelsOf(dues, language),
     details: lines.join('\n'),
     upi: upiId ?? '',

@@ -17,7 +17,7 @@ it('tells a family once, however many children and batches it has', () => {
   desk.do('post.create', { ...homework, batchIds: [desk.physics, maths] });
   expect(desk.messages).toHaveLength(3);
   expect(desk.texts).toEqual([
-    'Homework for Maths IX and Physics XI: Optics\nQ1 & Q2\nPage #4\nDue on Wednesday, 3 June\n– Sunrise Classes',
+    'Homework for Maths IX and Physics XI\nOptics\nQ1 & Q2\nPage #4\nDue on Wednesday, 3 June\n– Sunrise Classes',
   ]);
 });
 
@@ -36,7 +36,7 @@ it('follows an edit and is withdrawn by a deletion', () => {
   const desk = new TestDesk();
   const postId = desk.do('post.create', { ...homework, batchIds: [desk.physics] });
   desk.do('post.update', { postId, title: 'Waves', body: 'Q3' });
-  expect(desk.texts).toEqual(['Homework for Physics XI: Waves\nQ3\n– Sunrise Classes']);
+  expect(desk.texts).toEqual(['Homework for Physics XI\nWaves\nQ3\n– Sunrise Classes']);
   desk.do('post.delete', { postId });
   expect(desk.messages).toMatchObject([{ status: 'withdrawn' }]);
 });

@@ -9,8 +9,8 @@ it('bundles by number with absences first, and signs once', () => {
   desk.goTo('2026-06-01', '17:30');
   desk.mark('absent', {}, tara);
   expect(desk.texts).toEqual([
-    'Tara was absent from Physics XI on Monday, 1 June. Please let us know if all is well.\n\nNotice for Physics XI: Test\nOn Friday.\n– Sunrise Classes',
-    'Notice for Physics XI: Test\nOn Friday.\n– Sunrise Classes',
+    'Tara was absent from Physics XI on Monday, 1 June. Please let us know if all is well.\n\nNotice for Physics XI\nTest\nOn Friday.\n– Sunrise Classes',
+    'Notice for Physics XI\nTest\nOn Friday.\n– Sunrise Classes',
   ]);
 });
 

@@ -16,7 +16,7 @@ export function Bubble({ text, lines, quiet }: BubbleProps) {
   return (
     <View style={[styles.bubble, quiet && styles.quiet]}>
       <Text variant={lines || quiet ? 'caption' : 'body'} color="body" numberOfLines={lines}>
-        {lines ? text.replace(/\n+/g, '\n') : text}
+        {text}
       </Text>
     </View>
   );

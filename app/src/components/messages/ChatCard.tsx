@@ -11,7 +11,7 @@ import { WordingPills } from './WordingPills';
 
 interface ChatCardProps {
   bundle: Bundle;
-  /** The one that "Send next" takes shows its whole text. */
+  /** The one that "Send next" takes shows more of its text. */
   next: boolean;
   onSend: () => void;
   onMore: () => void;
@@ -29,7 +29,7 @@ export function ChatCard({ bundle: { messages }, next, onSend, onMore }: ChatCar
         <View style={styles.head}>
           <Addressee messages={messages} />
         </View>
-        <Bubble text={text} lines={next ? 12 : 2} />
+        <Bubble text={text} lines={next ? 14 : 2} />
         <Row>
           <WordingPills messages={messages} />
           <Icon name="logo-whatsapp" size={18} color="success" />

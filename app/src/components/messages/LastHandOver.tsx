@@ -10,11 +10,12 @@ export function LastHandOver({ bundle: { messages } }: { bundle: Bundle }) {
   const { t } = useTranslation('messages');
   const { name } = useAddressee(messages);
   const { putBack } = useQueueActions();
+  const [{ status }] = messages;
   return (
     <Row gap={6}>
-      <Icon name={STATUS_LOOKS[messages[0].status].icon} size={18} color="success" />
+      <Icon name={STATUS_LOOKS[status].icon} size={18} color="success" />
       <Text variant="caption" numberOfLines={2} aria-live="polite" grow>
-        {t('last', { name })}
+        {t(status === 'sent' ? 'last.sent' : 'last.opened', { name })}
       </Text>
       <Button label={t('didNotGo')} variant="ghost" small onPress={() => putBack(messages)} />
     </Row>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '..';
 import type { Send } from './useHandOver';
 
-export function SendNext({ chats, send }: { chats: Bundle[]; send: Send }) {
+export function SendNext({ chats, send, secondary }: { chats: Bundle[]; send: Send; secondary?: boolean }) {
   const { t } = useTranslation('messages');
   const [next] = chats;
   return (
@@ -11,7 +11,9 @@ export function SendNext({ chats, send }: { chats: Bundle[]; send: Send }) {
       <Button
         label={t('sendNext', { left: chats.length })}
         icon="logo-whatsapp"
-        variant="success"
+        variant={secondary ? 'secondary' : 'success'}
+        tone="success"
+        small={secondary}
         onPress={() => send(next)}
       />
     )

@@ -11,7 +11,6 @@ export function ShareCard({ share }: { share: GroupShare }) {
   const batch = useBook().batches.get(share.batchId)?.name;
   return (
     <ListRow
-      tone="primary"
       leading={<IconSquare {...WORDING_LOOKS[share.post.type]} size={42} solid />}
       title={share.post.title}
       subtitle={t('share.saves', { batch, chats: share.chats })}
@@ -20,6 +19,7 @@ export function ShareCard({ share }: { share: GroupShare }) {
           label={t('share.action')}
           aria-label={`${t('share.action')}: ${batch}`}
           icon="people"
+          variant="secondary"
           small
           onPress={() => shareToGroup(share)}
         />

@@ -1,11 +1,12 @@
-import { isStillTrue, namingMessages, type Message } from '@takhti/domain';
+import { isStillTrue, LIMITS, namingMessages, type Message } from '@takhti/domain';
 import { useTranslation } from 'react-i18next';
 import { useBook, useSaveOrTell } from '../../hooks';
-import { useToast } from '..';
+import { useDialog, useToast } from '..';
 
 export function useQueueActions() {
   const { t } = useTranslation(['messages', 'common']);
   const book = useBook();
+  const dialog = useDialog();
   const save = useSaveOrTell();
   const toast = useToast();
 
@@ -15,13 +16,21 @@ export function useQueueActions() {
     else toast.info(t('done.outdated'), { message: t('done.outdatedWhy') });
   }
 
+  async function discard(messages: readonly Message[]) {
+    if (!(await save('message.discard', namingMessages(messages))).ok) return;
+    toast.info(t('done.discarded'), {
+      action: { label: t('common:undo'), onPress: () => putBack(messages) },
+    });
+  }
+
   return {
     putBack,
-    async discard(messages: readonly Message[]) {
-      if (!(await save('message.discard', namingMessages(messages))).ok) return;
-      toast.info(t('done.discarded'), {
-        action: { label: t('common:undo'), onPress: () => putBack(messages) },
-      });
+    discard,
+    async discardMany(messages: readonly Message[]) {
+      const some = messages.slice(0, LIMITS.messagesPerCommand);
+      const question = { title: t('clear.ask', { count: some.length }), message: t('clear.why') };
+      if (await dialog.confirm({ ...question, tone: 'danger', confirmLabel: t('discard') }))
+        await discard(some);
     },
     retry: (messages: readonly Message[]) => save('email.retry', namingMessages(messages)),
     async toWhatsApp(messages: readonly Message[]) {

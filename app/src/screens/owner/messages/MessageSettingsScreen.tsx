@@ -1,5 +1,5 @@
 import { LANGUAGES, setMessaging, TEMPLATE_IDS } from '@takhti/domain';
-import { pick, range, union } from 'es-toolkit';
+import { pick, range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -22,8 +22,7 @@ import { useBook, useCommandForm, useEmailReady, useInstitute, useOnline, useSav
 import { useFormat } from '../../../locales';
 import { useStack } from '../../../navigation';
 
-const USUAL_DAYS_BEFORE = [0, 1, 2, 3, 5, 7];
-const USUAL_DAYS_AFTER = [1, 3, 5, 7, 15, 30];
+const MOST_DAYS = 60;
 
 export function MessageSettingsScreen() {
   const { t } = useTranslation(['messages', 'common']);
@@ -50,13 +49,10 @@ export function MessageSettingsScreen() {
     value,
     label: format.time(`${String(value).padStart(2, '0')}:00`),
   }));
-  const days = (usual: number[], stored: number[] = []) =>
-    union(usual, stored)
-      .sort((a, b) => a - b)
-      .map((value) => ({
-        value,
-        label: value ? t('settings.days', { count: value }) : t('settings.onTheDay'),
-      }));
+  const days = range(MOST_DAYS + 1).map((value) => ({
+    value,
+    label: value ? t('settings.days', { count: value }) : t('settings.onTheDay'),
+  }));
 
   return (
     <Screen
@@ -81,16 +77,16 @@ export function MessageSettingsScreen() {
                 control={control}
                 name="remindDaysBefore"
                 label={t('settings.before')}
-                look="chips"
-                options={days(USUAL_DAYS_BEFORE, institute.remindDaysBefore)}
+                placeholder={t('settings.never')}
+                options={days}
               />
               <MultiChoiceField
                 control={control}
                 name="remindDaysAfter"
                 label={t('settings.after')}
                 hint={t('settings.daysHint')}
-                look="chips"
-                options={days(USUAL_DAYS_AFTER, institute.remindDaysAfter)}
+                placeholder={t('settings.never')}
+                options={days.slice(1)}
               />
             </Card>
           </Stack>

@@ -1,11 +1,12 @@
 import { dayOf, familyOf, groupShares, type Bundle, type Message } from '@takhti/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ProgressBar, Screen } from '../../../components';
+import { Button, EmptyState, ProgressBar, Screen, Text } from '../../../components';
 import { chatItems, QueueList, recordItems, shareItems } from '../../../components/messages/QueueList';
 import { SendNext } from '../../../components/messages/SendNext';
 import { SmsNotice } from '../../../components/messages/SmsNotice';
 import { useHandOver } from '../../../components/messages/useHandOver';
 import { useQueue } from '../../../components/messages/useQueue';
+import { useShareToGroup } from '../../../components/messages/useShareToGroup';
 import { useBook, useToday } from '../../../hooks';
 import { useParams, useStack } from '../../../navigation';
 
@@ -16,6 +17,7 @@ export function SendMessagesScreen() {
   const { send, fellBack } = useHandOver();
   const book = useBook();
   const queue = useQueue();
+  const shareToGroup = useShareToGroup();
   const stack = useStack();
   const today = useToday();
 
@@ -28,6 +30,7 @@ export function SendMessagesScreen() {
   const wanted = (bundles: Bundle[]) => bundles.filter(({ messages }) => messages.some(isWanted));
 
   const chats = wanted(queue.whatsApp);
+  const [share, ...laterShares] = groupShares(book, chats).filter(({ post }) => post.id === sourceId);
   const stuck = wanted(queue.stuck);
   const handled = wanted(queue.handled);
   const done = handled.filter(({ messages }) => messages[0].channel === 'whatsapp').length;
@@ -48,17 +51,24 @@ export function SendMessagesScreen() {
         )
       }
       footer={
-        chats.length ? (
-          <SendNext chats={chats} send={send} />
-        ) : (
-          <Button label={t('common:done')} onPress={() => stack.goBack()} />
-        )
+        <>
+          {share && (
+            <>
+              <Text variant="caption" align="center">
+                {t('share.saves', { batch: book.batches.get(share.batchId)?.name, chats: share.chats })}
+              </Text>
+              <Button label={t('share.action')} icon="people" onPress={() => shareToGroup(share)} />
+            </>
+          )}
+          <SendNext chats={chats} send={send} secondary={!!share} />
+          {!chats.length && <Button label={t('common:done')} onPress={() => stack.goBack()} />}
+        </>
       }
     >
       <QueueList
         send={send}
         items={[
-          ...shareItems(groupShares(book, chats).filter(({ post }) => post.id === sourceId)),
+          ...shareItems(laterShares),
           ...chatItems(chats),
           ...recordItems(stuck, t('sections.stuck')),
           ...recordItems(wanted(queue.mailing), t('sections.mailing')),
