@@ -63,7 +63,7 @@ export function createApi({ baseURL, adapter, token, onProblem }: ApiOptions) {
 
   async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
     const bearer = token();
-    const headers = { ...config.headers, ...(bearer && { Authorization: `Bearer ${bearer}` }) };
+    const headers = bearer ? { Authorization: `Bearer ${bearer}` } : {};
     const response = await http.request<Reply>({ ...config, headers }).catch(() => undefined);
     if (response && isAnswer(response)) return response.data;
     const failure = new ApiFailure(response);
@@ -77,17 +77,6 @@ export function createApi({ baseURL, adapter, token, onProblem }: ApiOptions) {
     post: <Reply>(url: string, data?: object, params?: object) =>
       request<Reply>({ method: 'post', url, data, params }),
     delete: <Reply>(url: string, data?: object) => request<Reply>({ method: 'delete', url, data }),
-    /** Posts a file as the request's whole body. */
-    upload: <Reply>(url: string, bytes: Uint8Array, params?: object) =>
-      request<Reply>({
-        method: 'post',
-        url,
-        params,
-        // axios sends the whole buffer behind a view.
-        data: new Uint8Array(bytes).buffer,
-        headers: { 'Content-Type': 'application/octet-stream' },
-        timeout: LONG_TIMEOUT_MS,
-      }),
     download: async (url: string, params?: object) =>
       new Uint8Array(
         await request<ArrayBuffer>({ url, params, responseType: 'arraybuffer', timeout: LONG_TIMEOUT_MS }),
