@@ -3,7 +3,8 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { readRoster } from '../../app/src/spreadsheets/readRoster';
-import { fileOf, preview, rosterRows, rosterText, workbookOf } from './rosters';
+import { preview } from './preview';
+import { fileOf, rosterRows, rosterText, workbookOf } from './rosters';
 
 const clean = await preview(rosterText('clean'));
 const [header, ...body] = rosterRows('clean');

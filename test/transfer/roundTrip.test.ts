@@ -3,7 +3,8 @@ import { omit, pick, sortBy } from 'es-toolkit';
 import readXlsxFile from 'read-excel-file/node';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { TestServer } from '../support/testServer';
-import { fileOf, preview, rosterText, TODAY } from './rosters';
+import { preview, TODAY } from './preview';
+import { fileOf, rosterText } from './rosters';
 
 const api = await TestServer.start();
 afterAll(() => api.stop());
