@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 const list = (hint: string) =>
@@ -55,7 +56,6 @@ export function readSettings<Schema extends z.ZodType>(
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const parsed = schema.safeParse(given);
   if (parsed.success) return parsed.data;
-  throw new Error(
-    parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}.`).join('\n'),
-  );
+  const lines = parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}.`);
+  throw new Error(uniq(lines).join('\n'));
 }

@@ -13,6 +13,10 @@ export interface TestDatabase {
   url: string;
   /** Runs one statement on a connection of its own. */
   query(text: string, values?: unknown[]): Promise<pg.QueryResultRow[]>;
+  /** The tables in which any row holds this text, the job queue's included. */
+  tablesHolding(text: string): Promise<string[]>;
+  /** Cuts the server's connections, and refuses new ones until `work` is done. */
+  whileDown(work: () => Promise<unknown>): Promise<void>;
   drop(): Promise<void>;
 }
 
@@ -28,6 +32,19 @@ async function connectedTo<Result>(name: string, work: (client: pg.Client) => Pr
   }
 }
 
+async function tablesHolding(client: pg.Client, text: string): Promise<string[]> {
+  const { rows: tables } = await client.query('select schemaname, relname from pg_stat_user_tables');
+  const holding = [];
+  for (const { schemaname, relname } of tables) {
+    const found = await client.query(
+      `select from ${schemaname}.${relname} t where strpos(cast(t as text), $1) > 0`,
+      [text],
+    );
+    if (found.rowCount) holding.push(relname);
+  }
+  return holding.sort();
+}
+
 /** A copy of another database, to which nothing may be connected. `template0` gives an empty one. */
 export async function copyDatabase(template: string): Promise<TestDatabase> {
   const name = `takhti_test_${randomBytes(6).toString('hex')}`;
@@ -36,6 +53,16 @@ export async function copyDatabase(template: string): Promise<TestDatabase> {
     name,
     url: urlOf(name),
     query: (text, values) => connectedTo(name, async (client) => (await client.query(text, values)).rows),
+    tablesHolding: (text) => connectedTo(name, (client) => tablesHolding(client, text)),
+    whileDown: (work) =>
+      connectedTo('postgres', async (admin) => {
+        await admin.query(`alter database ${name} allow_connections false`);
+        await admin.query(
+          `select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and application_name = 'takhti'`,
+          [name],
+        );
+        await work().finally(() => admin.query(`alter database ${name} allow_connections true`));
+      }),
     async drop() {
       await connectedTo('postgres', (admin) => admin.query(`drop database if exists ${name} with (force)`));
     },

@@ -7,6 +7,8 @@ import type { ServerContext } from '../context';
  */
 export interface Job {
   name: string;
+  /** For work that waits on another server: it runs this many at once, apart from the other jobs. */
+  ownSlots?: number;
   /** The institutes that have this work to do now. */
   due(context: ServerContext): Promise<Id[]>;
   /** May run twice, and in two processes at once. */

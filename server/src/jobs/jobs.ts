@@ -10,6 +10,7 @@ import type { Job } from './job';
 export const JOBS: Job[] = [duesJob, ...messageJobs];
 
 export const JOBS_AT_ONCE = 4;
+export const slotsOf = (job: Job): number => job.ownSlots ?? JOBS_AT_ONCE;
 
 /** The queue holds a job for an institute at most once. */
 export const jobKeyOf = (job: Job, instituteId: Id): string => `${job.name}:${instituteId}`;
@@ -24,8 +25,8 @@ export async function runJob(context: ServerContext, job: Job, instituteId: Id):
 }
 
 export async function runDueJobs(context: ServerContext): Promise<void> {
-  const slots = new Semaphore(JOBS_AT_ONCE);
   for (const job of JOBS) {
+    const slots = new Semaphore(slotsOf(job));
     const instituteIds = await job.due(context);
     await Promise.all(instituteIds.map((id) => slots.runExclusive(() => runJob(context, job, id))));
   }

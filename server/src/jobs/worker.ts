@@ -1,18 +1,23 @@
 import type { Id } from '@takhti/domain';
-import { makeWorkerUtils, run, type Task } from 'graphile-worker';
+import { partition } from 'es-toolkit';
+import { makeWorkerUtils, type Task } from 'graphile-worker';
 import { z } from 'zod';
 import { pruneSessions } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { createPool } from '../db/database';
 import { pruneCursors } from '../sync/prune';
 import type { Job } from './job';
-import { jobKeyOf, JOBS, JOBS_AT_ONCE, runJob } from './jobs';
+import { jobKeyOf, JOBS, JOBS_AT_ONCE, runJob, slotsOf } from './jobs';
+import { keepRunning } from './keepRunning';
 import { workerLogger } from './workerLogger';
 
 // In UTC: 21:30 is 03:00 in India.
 const CRONTAB = `
 * * * * * sweep ?max=1&jobKey=sweep
 30 21 * * * prune ?max=1&jobKey=prune&fill=1d`;
+
+// New jobs are announced by NOTIFY. Polling only covers one that was missed.
+const POLL_MS = 15_000;
 
 const jobPayload = z.object({ instituteId: z.string() });
 
@@ -22,8 +27,9 @@ export async function startWorker(
   databaseUrl: string,
 ): Promise<{ stop(): Promise<void> }> {
   const { logger } = context;
-  // A pool of its own, as the worker holds one connection for good and must not wait behind requests.
-  const options = { pgPool: createPool(databaseUrl, logger, JOBS_AT_ONCE), logger: workerLogger(logger) };
+  // A pool of its own, as each runner holds one connection for good and must not wait behind requests.
+  const pgPool = createPool(databaseUrl, logger, Math.max(...JOBS.map(slotsOf)));
+  const options = { pgPool, logger: workerLogger(logger), pollInterval: POLL_MS };
   const queue = await makeWorkerUtils(options);
 
   // The worker would store and log a thrown error's message. The next sweep is the retry.
@@ -63,17 +69,19 @@ export async function startWorker(
     (payload) =>
       logFailure(job.name, runJob(context, job, jobPayload.parse(payload).instituteId));
 
-  const runner = await run({
-    ...options,
-    concurrency: JOBS_AT_ONCE,
-    noHandleSignals: true,
-    crontab: CRONTAB,
-    taskList: {
-      ...Object.fromEntries(JOBS.map((job) => [job.name, taskOf(job)])),
-      sweep,
-      prune: () => logFailure('prune', prune()),
+  const tasksOf = (jobs: Job[]) => Object.fromEntries(jobs.map((job) => [job.name, taskOf(job)]));
+
+  const [apart, together] = partition(JOBS, (job) => job.ownSlots !== undefined);
+  const stopping = new AbortController();
+  const runners = [
+    {
+      concurrency: JOBS_AT_ONCE,
+      crontab: CRONTAB,
+      taskList: { ...tasksOf(together), sweep, prune: () => logFailure('prune', prune()) },
     },
-  });
+    ...apart.map((job) => ({ concurrency: job.ownSlots, parsedCronItems: [], taskList: tasksOf([job]) })),
+  ].map((runner) => keepRunning({ ...options, ...runner }, stopping.signal, logger));
+
   context.writer.afterCommit((instituteId, changes) => {
     for (const job of JOBS)
       if (job.wakesOn?.(changes, context)) void logFailure(job.name, enqueue(job, [instituteId]));
@@ -82,9 +90,10 @@ export async function startWorker(
 
   return {
     async stop() {
-      await runner.stop();
+      stopping.abort();
+      await Promise.all(runners);
       await queue.release();
-      await options.pgPool.end();
+      await pgPool.end();
     },
   };
 }

@@ -39,17 +39,15 @@ export interface Planted extends Record<(typeof STAFF)[number], ApiUser> {
 export async function plant(api: TestServer, story: Story, { fees = true } = {}): Promise<Planted> {
   const { context } = api.server;
   const instituteId = randomUUID();
-  const [first, ...later] = story.books
-    .slice(0, fees ? undefined : 1)
-    .map((book) => ({
-      ...book,
-      institutes: bookOf({ institutes: [{ ...instituteOf(book), id: instituteId }] }).institutes,
-    }));
+  const [first, ...later] = story.books.slice(0, fees ? undefined : 1).map((book) => ({
+    ...book,
+    institutes: bookOf({ institutes: [{ ...instituteOf(book), id: instituteId }] }).institutes,
+  }));
 
   const staff = await Promise.all(
     STAFF.map(async (who) => {
       const { id, email, name, role } = first.members.get(story.memberId(who));
-      const user = await userFor(context, { provider: instituteId, subject: who, email, name });
+      const user = await userFor(context, { provider: 'test', subject: randomUUID(), email, name });
       const token = await openSession(context, user.id);
       return [
         who,
