@@ -81,7 +81,12 @@ test('bad input is refused on its field, and nothing is saved', async ({ page, a
 
 test('UPI shows a QR code that follows the amount', async ({ page, app, owner }) => {
   const { studentId } = await ishaan(owner);
-  await owner.do('institute.update', { name: 'Sunrise Classes', city: 'Pune', upiId: 'sunrise@okhdfc' });
+  await owner.do('institute.update', {
+    name: 'Sunrise Classes',
+    city: 'Pune',
+    address: '',
+    upiId: 'sunrise@okhdfc',
+  });
   await app.open(owner, `students/${studentId}/pay`);
 
   await page.getByRole('radio', { name: 'UPI' }).click();

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { defineCommand, filled, idField, lineField, monthField, refuse, type Month } from '../core';
 import { accounts } from './accounts';
-import { attendsIn, covers, monthlyDueId, requireBillable, skipFor } from './billing';
+import { covers, monthlyDueId, requireBillable, skipFor } from './billing';
+import { carrierOf } from './moves';
 import { notBoth, payerAccounts, payerEnrolments, payers } from './payers';
 import { rework, skipDue, withCarried } from './reductions';
 
@@ -21,7 +22,7 @@ export const skipMonth = defineCommand({
     const skip = draft.put('skips', { id: context.id, ...form, createdBy: context.actor.memberId });
     for (const seat of payerEnrolments(draft, form)) {
       const due = draft.get('dues', monthlyDueId(seat, skip.month));
-      if (due && attendsIn(draft, seat, skip.month)) skipDue(draft, due, skip, context);
+      if (due && !carrierOf(draft, due)) skipDue(draft, due, skip, context);
     }
   },
 });
@@ -37,9 +38,10 @@ export const removeSkip = defineCommand({
     if (skip.month !== month) refuse('notFound');
     draft.remove('skips', skipId);
     for (const seat of draft.all('enrolments')) {
-      if (!covers(skip, seat) || !attendsIn(draft, seat, month) || skipFor(draft, seat, month)) continue;
+      if (!covers(skip, seat) || skipFor(draft, seat, month)) continue;
       const due = draft.get('dues', monthlyDueId(seat, month));
-      for (const part of due ? withCarried(draft, due) : [])
+      if (!due || carrierOf(draft, due)) continue;
+      for (const part of withCarried(draft, due))
         rework(
           draft,
           part,

@@ -17,8 +17,7 @@ import {
   type Month,
 } from '../core';
 import { attendsIn, billEnrolment, monthlyDueId, monthlyDuesFrom, requireBillable } from '../fees/billing';
-import { isOpen } from '../fees/dues';
-import { creditUnusedDays, settleCredit } from '../fees/moves';
+import { carrierOf, creditUnusedDays, settleCredit } from '../fees/moves';
 import { waiveMonth, withCarried } from '../fees/reductions';
 import { enrolmentsIn, lastsUntil } from './roster';
 import type { Enrolment, Student } from './rows';
@@ -120,8 +119,9 @@ export function moveEnrolment(
 
   for (const { id, newId, shared, billedBefore } of overlaps) {
     const [oldDue, due] = [draft.require('dues', id), draft.get('dues', newId)];
-    if (due && due !== billedBefore && isOpen(due))
+    if (due && due !== billedBefore)
       creditUnusedDays(draft, due, oldDue, shared ? to.startDate : null, context);
-    else if (!shared) waiveMonth(draft, oldDue, { kind: 'leaving' }, context);
+    // A month ahead that nothing took over is one that the student has simply left.
+    if (!shared && !carrierOf(draft, oldDue)) waiveMonth(draft, oldDue, { kind: 'leaving' }, context);
   }
 }

@@ -19,7 +19,7 @@ export function DebtorRow({ debtor: { student, dues, oldest }, today, onRemind }
   const { wide } = useLayout();
   const { id: studentId, name, archived } = student;
 
-  const tags = <DueStatus due={oldest} today={today} left={archived} />;
+  const tags = <DueStatus brief due={oldest} today={today} left={archived} />;
   const buttons = (
     <Row>
       {!archived && (

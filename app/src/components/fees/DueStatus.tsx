@@ -20,11 +20,14 @@ function DueTiming({ due, today }: DueProps) {
   return <Pill label={isPayableOnJoining(due) ? t('due.onJoining') : t('due.on', { day })} />;
 }
 
-export function DueStatus({ due, today, left }: DueProps & { left?: boolean }) {
+/** `brief` leaves the status out, where the due stands for all that a student owes. */
+export function DueStatus({ due, today, left, brief }: DueProps & { left?: boolean; brief?: boolean }) {
   const { t } = useTranslation('fees');
   return (
     <Row gap="xs" wrap>
-      {due.status !== 'pending' && <Pill tone={STATUS_TONES[due.status]} label={t(`status.${due.status}`)} />}
+      {!brief && due.status !== 'pending' && (
+        <Pill tone={STATUS_TONES[due.status]} label={t(`status.${due.status}`)} />
+      )}
       {isOpen(due) && <DueTiming due={due} today={today} />}
       {left && <Pill tone="violet" label={t('left')} />}
     </Row>

@@ -22,20 +22,28 @@ export function LedgerRow({ entry, book, plain }: { entry: LedgerEntry; book: Bo
   const format = useFormat();
   const stack = useStack();
   const raises = raisesBalance(entry);
-  const subject =
-    'due' in entry
-      ? { subtitle: dueName(entry.due, format.language) }
-      : {
-          subtitle: `${receiptName(entry.payment, format.language)} · ${t(`modes.${entry.payment.mode}`)}`,
-          onPress: () =>
-            stack.navigate('Receipt', { studentId: entry.payment.studentId, paymentId: entry.payment.id }),
-        };
+
+  function subject() {
+    if ('payment' in entry) {
+      const { id: paymentId, studentId, mode, broughtForward } = entry.payment;
+      return {
+        subtitle:
+          receiptName(entry.payment, format.language) + (broughtForward ? '' : ` · ${t(`modes.${mode}`)}`),
+        onPress: () => stack.navigate('Receipt', { studentId, paymentId }),
+      };
+    }
+    const { due } = entry;
+    if (entry.kind !== 'billed') return { subtitle: dueName(due, format.language) };
+    if (due.kind === 'opening') return { title: t('openingBalance') };
+    return { title: due.label, subtitle: t('ledger.billedFor', { month: format.month(due.month, 'short') }) };
+  }
+
   const day = entry.kind === 'payment' ? entry.payment.date : dayOf(entry.at);
   return (
     <ListRow
-      {...subject}
       plain={plain}
       title={t(`ledger.kinds.${entry.kind}`)}
+      {...subject()}
       leading={<IconSquare {...LOOKS[entry.kind]} size={36} />}
       trailing={
         <>

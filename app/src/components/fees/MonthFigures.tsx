@@ -1,6 +1,7 @@
 import type { FeeFigure, Money, Month } from '@takhti/domain';
 import { useTranslation } from 'react-i18next';
-import { Grid, SmallStat, Stack, StatTile } from '..';
+import { StyleSheet } from 'react-native';
+import { Card, Grid, Icon, Row, Stack, StatTile, Text } from '..';
 import { useFormat } from '../../locales';
 import { useStack } from '../../navigation';
 import { FIGURE_TONES } from './looks';
@@ -23,9 +24,22 @@ export function MonthFigures({ month, figures }: { month: Month; figures: Record
         <StatTile compact {...stat('pending')} />
       </Grid>
       <Grid gap="sm">
-        <SmallStat {...stat('received')} />
-        <SmallStat {...stat('older')} />
+        {[stat('received'), stat('older')].map(({ label, value, tone, onPress }) => (
+          <Card key={label} onPress={onPress} style={styles.aside}>
+            <Text variant="caption">{label}</Text>
+            <Row>
+              <Text variant="subheading" weight="heavy" color={tone} grow>
+                {value}
+              </Text>
+              <Icon name="chevron-forward" size={16} />
+            </Row>
+          </Card>
+        ))}
       </Grid>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  aside: { flex: 1, gap: 0, paddingVertical: 10, paddingHorizontal: 12, borderRadius: 18 },
+});

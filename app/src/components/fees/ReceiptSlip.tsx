@@ -51,7 +51,7 @@ export function ReceiptSlip({ payment, book }: { payment: Payment; book: Book })
         />
         <Divider />
         <DetailRow label={t('date')} value={format.day(payment.date)} />
-        <DetailRow label={t('payment.mode')} value={t(`modes.${payment.mode}`)} />
+        {!broughtForward && <DetailRow label={t('payment.mode')} value={t(`modes.${payment.mode}`)} />}
         {!!payment.reference && <DetailRow label={t('payment.reference')} value={payment.reference} />}
         <DetailRow label={t('receipt.collector')} value={doerName(book, payment.createdBy)} />
       </Card>

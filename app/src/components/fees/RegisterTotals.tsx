@@ -1,24 +1,27 @@
 import { PAYMENT_MODES, registerTotals, type Book, type Money, type Payment } from '@takhti/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Hero, Row, Stack, Text } from '..';
+import { View } from 'react-native';
+import { Grid, Hero, Row, Stack, Text } from '..';
 import { useFormat } from '../../locales';
+import { makeStyles } from '../../theme';
 import { doerName } from './names';
 
 export function RegisterTotals({ payments, book }: { payments: Payment[]; book: Book }) {
   const { t } = useTranslation('fees');
   const { money } = useFormat();
+  const styles = useStyles();
   const { total, count, voids, byMode, byCollector } = useMemo(() => registerTotals(payments), [payments]);
   const part = (key: string | null, label: string, amount?: Money) =>
     !!amount && (
-      <Stack key={key} role="listitem" gap={0}>
-        <Text variant="caption" color="onSolidSoft" numberOfLines={1}>
+      <Row key={key} gap={0} justify="space-between" wrap>
+        <Text variant="caption" color="onSolidSoft">
           {label}
         </Text>
-        <Text weight="bold" color="onSolid">
+        <Text variant="label" color="onSolid">
           {money(amount)}
         </Text>
-      </Stack>
+      </Row>
     );
   return (
     <Hero tone="success" role="group" aria-label={t('register.total')}>
@@ -35,16 +38,20 @@ export function RegisterTotals({ payments, book }: { payments: Payment[]; book: 
       </Stack>
       {count > 0 && (
         <>
-          <Row role="list" gap="lg" wrap>
+          <View style={styles.rule} />
+          <Grid wideColumns={4}>
             {PAYMENT_MODES.map((mode) => part(mode, t(`modes.${mode}`), byMode.get(mode)))}
-          </Row>
-          <Row role="list" gap="lg" wrap>
-            {[...byCollector].map(([id, amount]) =>
-              part(id, t('receipt.takenBy', { name: doerName(book, id) }), amount),
-            )}
-          </Row>
+          </Grid>
+          <View style={styles.rule} />
+          {[...byCollector].map(([id, amount]) =>
+            part(id, t('receipt.takenBy', { name: doerName(book, id) }), amount),
+          )}
         </>
       )}
     </Hero>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  rule: { height: 1, backgroundColor: colors.paper, opacity: 0.25 },
+}));

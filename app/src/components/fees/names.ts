@@ -1,6 +1,9 @@
 import {
   formatMonth,
+  formatMoney,
   memberName,
+  NO_MONEY,
+  type Money,
   type Book,
   type Due,
   type Id,
@@ -21,6 +24,11 @@ export const dueName = (
 export const receiptName = ({ receiptNo, broughtForward }: Payment, language: Language): string =>
   receiptNo ??
   i18n.t(`fees:receipt.${broughtForward ? 'broughtForward' : 'pendingNumber'}`, { lng: language });
+
+export const feeName = (monthlyFee: Money, language: Language): string =>
+  monthlyFee === NO_MONEY
+    ? i18n.t('fees:plans.free', { lng: language })
+    : i18n.t('fees:plans.perMonth', { lng: language, amount: formatMoney(monthlyFee) });
 
 /** Empty for what the server did by itself. */
 export function doerName(book: Book, memberId: Id | null): string {

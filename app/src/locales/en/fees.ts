@@ -157,6 +157,8 @@ export const fees = {
     emptyHint: 'Choose other days, or collect a fee from Fees.',
     offline: 'Receipts from before this month need a connection.',
     voids: '{{voids}} void',
+    noMatchHint: 'Check the spelling, or choose more days.',
+    byMode: 'By mode',
   },
   ledger: {
     title: 'Ledger',
@@ -181,6 +183,7 @@ export const fees = {
       leaving: 'Waived on leaving',
       billed: 'Billed',
     },
+    billedFor: 'Billed for {{month}}',
   },
   correction: {
     openFor: 'Adjust {{due}}',

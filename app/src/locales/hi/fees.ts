@@ -158,6 +158,8 @@ export const fees: typeof en = {
     emptyHint: 'दूसरे दिन चुनें, या फ़ीस में जाकर भुगतान लें।',
     offline: 'इस महीने से पहले की रसीदों के लिए इंटरनेट चाहिए।',
     voids: '{{voids}} रद्द',
+    noMatchHint: 'स्पेलिंग जाँचें, या ज़्यादा दिन चुनें।',
+    byMode: 'तरीक़े के हिसाब से',
   },
   ledger: {
     title: 'खाता',
@@ -182,6 +184,7 @@ export const fees: typeof en = {
       leaving: 'छोड़ने पर माफ़',
       billed: 'फ़ीस लगी',
     },
+    billedFor: '{{month}} की फ़ीस',
   },
   correction: {
     openFor: '{{due}} बदलें',

@@ -1,9 +1,10 @@
-import { monthlyFeeOf, NO_MONEY, type Book, type Enrolment } from '@takhti/domain';
+import { monthlyFeeOf, type Book, type Enrolment } from '@takhti/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, IconSquare, ListRow, Pill, Row } from '../..';
 import { useFormat } from '../../../locales';
 import { useStack } from '../../../navigation';
+import { feeName } from '../names';
 import { OwnFeeSheet } from './OwnFeeSheet';
 
 interface SeatFeeProps {
@@ -23,7 +24,6 @@ export function SeatFee({ enrolment, book, name }: SeatFeeProps) {
   const batch = book.batches.get(enrolment.batchId);
   if (!student || !batch) return null;
 
-  const fee = monthlyFeeOf(enrolment, batch);
   const title = { student, batch }[name].name;
   const button = (label: string) =>
     ({ label, 'aria-label': `${label}: ${title}`, variant: 'secondary', small: true, grow: true }) as const;
@@ -32,7 +32,7 @@ export function SeatFee({ enrolment, book, name }: SeatFeeProps) {
       <ListRow
         plain
         title={title}
-        subtitle={fee === NO_MONEY ? t('plans.free') : t('plans.perMonth', { amount: format.money(fee) })}
+        subtitle={feeName(monthlyFeeOf(enrolment, batch), format.language)}
         leading={
           name === 'student' ? (
             <Avatar name={title} size={42} />

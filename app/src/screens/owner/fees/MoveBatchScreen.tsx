@@ -1,4 +1,13 @@
-import { byName, later, monthOf, moveBatch, NO_MONEY, type Enrolment, type Student } from '@takhti/domain';
+import {
+  byName,
+  later,
+  monthlyFeeOf,
+  monthOf,
+  moveBatch,
+  NO_MONEY,
+  type Enrolment,
+  type Student,
+} from '@takhti/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,6 +21,7 @@ import {
   useToast,
 } from '../../../components';
 import { EffectPreview } from '../../../components/fees/EffectPreview';
+import { feeName } from '../../../components/fees/names';
 import { StudentGate } from '../../../components/fees/StudentGate';
 import { usePreview } from '../../../components/fees/usePreview';
 import { useBook, useCommandForm, useHistory, useSave, useToday, type History } from '../../../hooks';
@@ -62,6 +72,7 @@ function MoveForm({
     },
   });
   const values = useWatch({ control });
+  const source = batches.get(enrolment.batchId);
   const target = batches.get(values.batchId ?? '');
   const others = [...batches.values()]
     .filter(({ id, archived }) => !archived && id !== enrolment.batchId)
@@ -96,7 +107,10 @@ function MoveForm({
     >
       <Notice
         icon="swap-horizontal"
-        title={t('move.from', { batch: batches.get(enrolment.batchId)?.name })}
+        title={
+          source &&
+          `${t('move.from', { batch: source.name })} · ${feeName(monthlyFeeOf(enrolment, source), format.language)}`
+        }
         message={t('move.explain')}
       />
       <ChoiceField
@@ -107,7 +121,7 @@ function MoveForm({
         options={others.map(({ id, name, monthlyFee }) => ({
           value: id,
           label: name,
-          hint: monthlyFee ? t('plans.perMonth', { amount: format.money(monthlyFee) }) : t('plans.free'),
+          hint: feeName(monthlyFee ?? NO_MONEY, format.language),
         }))}
       />
       <DateField control={control} name="startDate" label={t('move.startDate')} min={enrolment.startDate} />

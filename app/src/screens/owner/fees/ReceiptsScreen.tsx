@@ -55,7 +55,7 @@ export function ReceiptsScreen() {
               presets={PRESETS}
               error={error && problemOf(error).code}
             />
-            {shown.length > 0 && <RegisterTotals payments={shown} book={history.book} />}
+            {receipts.length > 0 && !search && <RegisterTotals payments={receipts} book={history.book} />}
           </>
         }
         empty={
@@ -67,7 +67,7 @@ export function ReceiptsScreen() {
                     compact
                     icon="search"
                     title={t('common:noMatch')}
-                    message={t('common:noMatchHint')}
+                    message={t('register.noMatchHint')}
                   />
                 ) : (
                   <EmptyState
