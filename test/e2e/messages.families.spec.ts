@@ -19,14 +19,14 @@ test('all who are overdue are reminded after a count and a sample, once a day', 
   await setClock('2026-11-25');
   await app.open(owner, 'fees');
 
-  await page.getByRole('button', { name: /^Remind all/ }).click();
+  await page.getByRole('button', { name: /^Remind now/ }).click();
   await expect(page.getByText('You can pay by UPI to sunrise@upi')).toBeVisible();
   await page.getByRole('button', { name: 'Remind 2 families' }).click();
   for (const left of [2, 1]) await page.getByRole('button', { name: `Send next · ${left} left` }).click();
   expect((await app.link()).text).toMatch(/• Aarav .*₹1,000\n• Diya .*₹1,000\nTotal: ₹2,000\n.*sunrise@upi/);
 
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: /^Remind all/ }).click();
+  await page.getByRole('button', { name: /^Remind now/ }).click();
   await expect(page.getByText('Already reminded today')).toBeVisible();
 });
 
@@ -43,10 +43,10 @@ test("one family's reminder asks for what remains after an unsynced payment", as
 
   await app.goOffline();
   await page.getByRole('tab', { name: 'Fees' }).click();
-  await page.getByRole('button', { name: /^Record payment.*Diya/ }).click();
+  await page.getByRole('button', { name: 'Collect from Diya' }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('400');
   await page.getByRole('button', { name: /^Record ₹400/ }).click();
-  await page.getByRole('button', { name: /WhatsApp/ }).click();
+  await page.getByRole('button', { name: 'Send to parent' }).click();
   await page.getByRole('button', { name: 'Send next · 1 left' }).click();
   expect((await app.link()).text).toMatch(/received ₹400[^]*pending number[^]*a fee of ₹600 is pending/);
 });
