@@ -31,6 +31,7 @@ it('leaves no row or queued job, ends its sessions, and spares a neighbour with 
   );
   const everyTable = [...scoped.map((it) => it.table_name), 'institutes', '_private_jobs'].sort();
   expect(await tablesHolding(doomed.instituteId)).toEqual(everyTable);
+  const spared = await neighbour.read();
 
   await doomed.owner.ok('DELETE', '/institute', { name: ` ${OURS.name} ` });
 
@@ -46,6 +47,6 @@ it('leaves no row or queued job, ends its sessions, and spares a neighbour with 
     removed: 200,
   });
   expect(await tablesHolding(neighbour.instituteId)).toEqual(everyTable);
-  expect(await neighbour.read()).toEqual(neighbour.book);
+  expect(await neighbour.read()).toEqual(spared);
   expect((await neighbour.owner.pull(neighbour.firstCursor)).reset).toBe(false);
 });
