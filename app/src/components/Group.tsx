@@ -7,7 +7,7 @@ import { SectionHeading } from './SectionHeading';
 /** Rows (SettingsRow, SwitchRow, CheckRow, a plain ListRow) in one card, with rules between them. */
 export function Group({ title, tone, children }: { title?: string; tone?: Tone; children: ReactNode }) {
   return (
-    <Stack gap="sm">
+    <Stack>
       {!!title && <SectionHeading title={title} tone={tone} />}
       <Card flush>
         {Children.toArray(children).map((row, index) => (

@@ -36,7 +36,7 @@ export function Header({ title, subtitle, actions, brand, onBack }: HeaderProps)
           <Text
             role="heading"
             aria-level={1}
-            variant={onBack || subtitle ? 'heading' : 'title'}
+            variant={onBack || brand ? 'heading' : 'title'}
             numberOfLines={1}
           >
             {title}

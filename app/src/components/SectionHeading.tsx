@@ -29,7 +29,8 @@ export function SectionHeading({ title, tone = 'primary', count, action }: Secti
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  row: { minHeight: 28 },
+  // Nearer to what it heads than to what came before.
+  row: { minHeight: 28, marginBottom: -space.xs },
   bar: { width: 4, height: 18, borderRadius: 2 },
   title: { flexShrink: 1, fontSize: 12.5 },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },

@@ -78,8 +78,10 @@ export function SmallStat({ label, value, icon, tone = 'primary', caption, onPre
           {onPress && <Icon name="chevron-forward" size={16} />}
         </Row>
       )}
-      <Text variant="capital">{label}</Text>
       <Text variant="heading">{value}</Text>
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
       {!!caption && <Text variant="caption">{caption}</Text>}
     </Card>
   );
@@ -114,5 +116,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: 11,
     backgroundColor: colors.glass,
   },
-  small: { flexGrow: 1, gap: 2, padding: 14 },
+  small: { flexGrow: 1, gap: 0, padding: space.md },
 }));

@@ -37,6 +37,7 @@ export { SearchBox } from './SearchBox';
 export { SectionHeading } from './SectionHeading';
 export { Segments } from './Segments';
 export { CheckRow, SettingsRow, SwitchRow } from './SettingsRow';
+export { Shortcuts } from './Shortcuts';
 export { Loading, Skeleton } from './Skeleton';
 export { SmallStat, StatTile } from './Stats';
 export { Text } from './Text';

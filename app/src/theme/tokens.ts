@@ -108,8 +108,8 @@ const shared = {
     woodEdge: '#D9943F',
     ink: '#2E2A85',
   },
-  // prettier-ignore
-  avatars: ['#4F46E5', '#0F766E', '#B45309', '#BE185D', '#1D4ED8', '#7E22CE', '#15803D', '#C2410C', '#0E7490', '#9E2E3B'],
+  // No red, amber or green, which would read as a status.
+  avatars: ['#4F46E5', '#0E7490', '#7E22CE', '#1D4ED8', '#A21C8F', '#475A85', '#0369A1', '#5B3FB8'],
 };
 
 const shadows = (rgb: string, strength: number) => ({
