@@ -27,6 +27,8 @@ export function createOutbox(store: Store, storage: ListedKeyValues) {
   const turn = new Mutex();
   /** Keys of items that are done with and still stored. */
   const spent = new Set<string>();
+  /** Items whose refusal is not stored yet. */
+  const unmarked = new Set<Id>();
 
   const write = (item: OutboxItem) =>
     storage.setItem(keyOf(item), JSON.stringify({ version: VERSION, item }));
@@ -50,6 +52,12 @@ export function createOutbox(store: Store, storage: ListedKeyValues) {
   async function erase(key: string) {
     await storage.removeItem(key);
     spent.delete(key);
+  }
+
+  async function storeRefusals() {
+    for (const item of store.getState().outbox.items) {
+      if (unmarked.has(idOf(item))) await write(item).then(() => unmarked.delete(idOf(item)), noop);
+    }
   }
 
   return {
@@ -97,12 +105,12 @@ export function createOutbox(store: Store, storage: ListedKeyValues) {
 
     /** Records what the server made of these items. If this is lost, they go again and get the same verdicts. */
     settle(sent: readonly OutboxItem[]) {
-      const left = new Map(store.getState().outbox.items.map((item) => [idOf(item), item]));
-      for (const item of sent) if (!left.has(idOf(item))) spent.add(keyOf(item));
-      const refused = sent.flatMap((item) => left.get(idOf(item)) ?? []);
-      return turn.runExclusive(async () => {
-        for (const item of refused) await write(item).catch(noop);
-      });
+      const left = new Set(store.getState().outbox.items.map(idOf));
+      for (const item of sent) {
+        if (left.has(idOf(item))) unmarked.add(idOf(item));
+        else spent.add(keyOf(item));
+      }
+      return turn.runExclusive(storeRefusals);
     },
 
     /** Erases accepted items only after `keepRows`, so that a restart finds each in the outbox or the cache. */
@@ -111,6 +119,7 @@ export function createOutbox(store: Store, storage: ListedKeyValues) {
       await keepRows();
       await turn.runExclusive(async () => {
         for (const key of keys) if (spent.has(key)) await erase(key).catch(noop);
+        await storeRefusals();
       });
     },
   };

@@ -17,9 +17,9 @@ export const account = {
   },
   create: {
     title: 'Create institute',
-    subtitle: 'You can change all of this later',
+    subtitle: 'You can change these later',
     name: 'Institute name',
-    nameExample: 'Sharma Classes',
+    nameExample: 'Such as Sharma Classes',
     city: 'City',
     reminderHour: 'Send fee reminders at',
     reminderHint: 'India time, on the days that a reminder is due.',

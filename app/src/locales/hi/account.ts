@@ -20,7 +20,7 @@ export const account: typeof en = {
     title: 'संस्थान बनाएँ',
     subtitle: 'यह सब बाद में बदल सकते हैं',
     name: 'संस्थान का नाम',
-    nameExample: 'शर्मा क्लासेज़',
+    nameExample: 'जैसे शर्मा क्लासेज़',
     city: 'शहर',
     reminderHour: 'फ़ीस रिमाइंडर का समय',
     reminderHint: 'भारतीय समय, जिन दिनों रिमाइंडर जाना हो।',
