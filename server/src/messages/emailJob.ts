@@ -46,6 +46,7 @@ async function emailFamily(
 
 export const emailJob: Job = {
   name: 'email',
+  ownSlots: 16,
   async due({ db, clock, mail }) {
     if (!mail) return [];
     const rows = await db.selectDistinct({ id: messages.instituteId }).from(messages).where(dueBy(clock()));
