@@ -59,7 +59,7 @@ for (const [extension, contentOf] of Object.entries(FORMATS)) {
         ["Anne D'Souza", '+917000000033', '2026-07-01', 'Maths IX', '1500.00', null],
         ['Farhan', '+916000000044', '2026-11-12', 'Maths IX', '1500.00', null],
       ]);
-      expect(await sql("select sum(amount) from dues where kind = 'opening'")).toEqual([
+      expect(await sql("select sum(amount) from fee_dues where kind = 'opening'")).toEqual([
         { sum: '104700.00' },
       ]);
       expect(await sql('select * from messages')).toEqual([]);
@@ -148,7 +148,7 @@ test('pasted rows: a changed mapping, who has paid, a failed try, and a repeat t
   await press(page, 'Import another file');
   expect(
     await sql(
-      'select s.name, d.kind, d.status from dues d join students s on s.id = d.student_id order by 1, 2',
+      'select s.name, d.kind, d.status from fee_dues d join students s on s.id = d.student_id order by 1, 2',
     ),
   ).toEqual([
     { name: 'Dev Rao', kind: 'monthly', status: 'pending' },
@@ -180,7 +180,7 @@ test('the workbook, the dues list and the receipt register download', async ({ p
 
   await app.open(owner, 'export');
   const [students, ...others] = await download('Download workbook');
-  expect(students.data[1].slice(0, 3)).toEqual(['=1+1', expect.anything(), '9000000001']);
+  expect(students.data[1].slice(0, 3)).toEqual(['=1+1', null, '9000000001']);
   expect(others).toHaveLength(5);
 
   await app.goto('fees');

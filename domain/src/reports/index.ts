@@ -1,1 +1,5 @@
-export {};
+export * from './analytics';
+export * from './batchReport';
+export * from './calendar';
+export * from './needsACall';
+export * from './studentReport';

@@ -7,11 +7,5 @@ import { useExport } from './useExport';
 export function ExportButton({ query }: { query: ExportQuery }) {
   const { t } = useTranslation('transfer');
   const { start, busy } = useExport(query);
-  return (
-    <IconButton
-      icon={busy ? 'hourglass-outline' : 'download-outline'}
-      label={t('export.list')}
-      onPress={start}
-    />
-  );
+  return <IconButton icon="download-outline" busy={busy} label={t('export.list')} onPress={start} />;
 }
