@@ -19,3 +19,8 @@ test('a column name or a repeated value is stored once', () => {
   const rows = ['a', 'b', 'c'].map((id) => ({ id, status: 'pending', hidden: undefined }));
   expect(JSON.stringify(pack(rows)).match(/status|pending|hidden/g)).toEqual(['status', 'pending']);
 });
+
+test('a table with more values than three digits can number comes back whole', () => {
+  const ids = Array.from({ length: 70_000 }, (_, index) => index);
+  expect(JSON.stringify(unpack(stored(pack([ids, ids]))))).toBe(JSON.stringify([ids, ids]));
+});

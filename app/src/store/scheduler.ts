@@ -4,19 +4,22 @@ import type { Client } from './client';
 import { selectHasBook, selectMember, selectPending } from './selectors';
 
 const FIRST_RETRY_MS = 2000;
-/** Lets the screen answer the tap before the push, and the push's rows before the cache is packed. */
+/** Lets the screen answer the tap first. */
 const PUSH_DELAY_MS = 50;
-const CHECKPOINT_DELAY_MS = 1500;
+/** Packing a large cache holds up taps, so it waits for a lull. Going into the background stores it too. */
+const LULL_MS = 10_000;
+const FIRST_CHECKPOINT_MS = 1000;
 
 /** Doubles up to a minute, and is spread so that phones do not all return at once. */
-export const retryDelay = (failures: number): number =>
+const retryDelay = (failures: number): number =>
   Math.min(MINUTE_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.75 + Math.random() / 4);
 
 /** Syncs now, after each save, each minute, and sooner after a failure. Returns the function that stops it. */
 export function keepSynced({ store, sync, checkpoint, clock }: Client): () => void {
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
   let clockTimer: ReturnType<typeof setTimeout> | undefined;
-  const checkpointSoon = debounce(checkpoint, CHECKPOINT_DELAY_MS);
+  const checkpointInLull = debounce(checkpoint, LULL_MS);
+  const checkpointSoon = debounce(checkpoint, FIRST_CHECKPOINT_MS);
 
   function syncIn(delay: number) {
     clearTimeout(syncTimer);
@@ -37,8 +40,9 @@ export function keepSynced({ store, sync, checkpoint, clock }: Client): () => vo
     if (before.status.syncing && !syncing) {
       const behind = pending.length > 0 || !selectHasBook(state);
       syncIn(failures ? retryDelay(failures) : behind ? PUSH_DELAY_MS : MINUTE_MS);
-      checkpointSoon();
+      checkpointInLull();
     }
+    if (selectHasBook(state) && !selectHasBook(before)) checkpointSoon();
     if (selectMember(state)?.id !== selectMember(before)?.id) syncIn(0);
     else if (pending.length > selectPending(before).length) syncIn(PUSH_DELAY_MS);
   });
@@ -49,6 +53,7 @@ export function keepSynced({ store, sync, checkpoint, clock }: Client): () => vo
     unsubscribe();
     clearTimeout(syncTimer);
     clearTimeout(clockTimer);
-    checkpointSoon.flush();
+    checkpointSoon.cancel();
+    checkpointInLull.flush();
   };
 }
