@@ -3,11 +3,10 @@ import { button, shown } from './support/classes';
 import { expectFigures, field, figure, ishaan, storedDues, storedPayments } from './support/fees';
 
 test('4. Pro-rated fee', async ({ page, app, owner, setClock }) => {
-  // Admitted months early, so that nothing is billed until due generation runs.
-  await ishaan(owner, '2027-04-16');
-  await setClock('2027-01-31');
-  await owner.pull();
-  await setClock('2027-04-16');
+  // Admitted the month before, so that nothing is billed until due generation runs.
+  await setClock('2026-10-25');
+  await ishaan(owner, '2026-11-16');
+  await setClock('2026-11-16');
   await app.open(owner, 'fees');
   await expect(shown(page, '1 enrolment is not billed for this month yet')).toBeVisible();
 
@@ -15,7 +14,7 @@ test('4. Pro-rated fee', async ({ page, app, owner, setClock }) => {
 
   await expectFigures(page, { Expected: '₹1,000', Pending: '₹1,000' });
   await expect(shown(page, 'Payable on joining')).toBeVisible();
-  expect(await storedDues(owner)).toEqual(['2027-04 Physics XI 1000.00 pending']);
+  expect(await storedDues(owner)).toEqual(['2026-11 Physics XI 1000.00 pending']);
 });
 
 test('5. Partial payment', async ({ page, app, owner }) => {

@@ -158,7 +158,6 @@ export const fees = {
     offline: 'Receipts from before this month need a connection.',
     voids: '{{voids}} void',
     noMatchHint: 'Check the spelling, or choose more days.',
-    byMode: 'By mode',
   },
   ledger: {
     title: 'Ledger',

@@ -159,7 +159,6 @@ export const fees: typeof en = {
     offline: 'इस महीने से पहले की रसीदों के लिए इंटरनेट चाहिए।',
     voids: '{{voids}} रद्द',
     noMatchHint: 'स्पेलिंग जाँचें, या ज़्यादा दिन चुनें।',
-    byMode: 'तरीक़े के हिसाब से',
   },
   ledger: {
     title: 'खाता',
