@@ -1,11 +1,11 @@
 import { regularSessionId } from '@takhti/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { storage } from '../../../../../test/devices';
 import { seedClassroom, TODAY, TUTOR } from '../../../../../test/fake/classroom';
 import { mountApp } from '../../../../../test/fake/mountApp';
 import { haptics } from '../../../services/haptics';
 
-const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
+const press = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
 
 async function openSheet() {
   const room = seedClassroom();
@@ -20,14 +20,15 @@ afterEach(() => jest.restoreAllMocks());
 test('a tap is felt, and redraws its row and the counters alone', async () => {
   await openSheet();
   const felt = jest.spyOn(haptics, 'tap');
-  const bystanders = () => ['Meera Nair, Present', 'Back'].map((label) => screen.getByLabelText(label).props);
-  const before = bystanders();
+  const drawn = () =>
+    [/^Ishaan Verma,/, /^Meera Nair,/, 'Back'].map((label) => screen.getByLabelText(label).props);
+  const before = drawn();
   await press('Ishaan Verma, Present');
 
   expect(screen.getByLabelText('Ishaan Verma, Absent')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 absent')).toBeOnTheScreen();
   expect(felt).toHaveBeenCalledTimes(1);
-  expect(bystanders().map((props, index) => props === before[index])).toEqual([true, true]);
+  expect(drawn().map((props, index) => props !== before[index])).toEqual([true, false, false]);
 });
 
 test('a sheet marked offline outlives two restarts, one before Save and one after, and then syncs', async () => {
@@ -37,7 +38,7 @@ test('a sheet marked offline outlives two restarts, one before Save and one afte
   await app.restart();
 
   await press('Finish marking');
-  fireEvent(await screen.findByLabelText('Meera Nair, Present'), 'longPress');
+  await fireEventAsync(await screen.findByLabelText('Meera Nair, Present'), 'longPress');
   await press('Save attendance');
   await screen.findByText('Send messages');
   await app.restart();
