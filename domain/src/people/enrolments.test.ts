@@ -109,6 +109,16 @@ describe('promoting a batch', () => {
     expect(outstandingOf(institute.book, tara)).toBe('4400.00');
   });
 
+  it('takes in a ticked student whose last day was already set, and nobody from outside', () => {
+    const { institute, batchId, tara, ref, names } = setUp();
+    institute.do('enrolment.end', { ...ref, endDate: '2026-03-20' });
+    const promote = (studentIds) =>
+      institute.try('batch.promote', { ...nextYear, fromBatchId: batchId, studentIds });
+    expect(promote([institute.student('2026-03-01', [])]).problem).toEqual({ code: 'notFound' });
+    expect(names(promote([tara]).id, '2026-04-01')).toEqual(['Tara']);
+    expect(names(batchId, '2026-03-21')).toEqual(['Dev']);
+  });
+
   it.each([
     [true, '0.00'],
     [false, '2400.00'],

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { requireRunning } from '../classes/access';
 import { batchForm, closeBatch, newBatchRows, openBatch } from '../classes/batches';
@@ -19,7 +20,7 @@ import {
 } from '../core';
 import { batchAccounts, studentAccounts } from '../fees/accounts';
 import { endEnrolment, enrol, moveEnrolment } from './enrolling';
-import { lastsUntil } from './roster';
+import { enrolmentsIn, lastsUntil } from './roster';
 import type { Enrolment } from './rows';
 
 export const enrolmentRef = z.object({ studentId: idField, enrolmentId: idField });
@@ -88,14 +89,21 @@ export const promoteBatch = defineCommand({
     const oldBatch = requireRunning(draft.require('batches', fromBatchId));
     const batch = openBatch(draft, context.id, form, later(startDate, context.today));
     const lastDay = addDays(startDate, -1);
-    for (const old of draft
-      .where('enrolments', 'batchId', fromBatchId)
-      .filter((it) => lastsUntil(it, startDate))) {
+    for (const studentId of studentIds) {
+      const old =
+        sortBy(enrolmentsIn(draft, fromBatchId, studentId), [
+          (it) => lastsUntil(it, startDate),
+          'startDate',
+        ]).at(-1) ?? refuse('notFound');
       const feeOverride = (keepOwnFees && old.feeOverride) || null;
       const to = { batchId: batch.id, startDate: later(startDate, old.startDate), feeOverride };
-      if (studentIds.includes(old.studentId)) moveEnrolment(draft, old, to, context);
-      else endEnrolment(draft, old, lastDay, context);
+      if (lastsUntil(old, startDate)) moveEnrolment(draft, old, to, context);
+      else enrol(draft, { studentId, ...to }, context);
     }
+    for (const old of draft
+      .where('enrolments', 'batchId', fromBatchId)
+      .filter((it) => lastsUntil(it, startDate)))
+      endEnrolment(draft, old, lastDay, context);
     // A batch that still has classes to hold stays until the owner archives it.
     if (startDate <= context.today) closeBatch(draft, oldBatch, lastDay, context);
   },

@@ -13,6 +13,10 @@ export const enrolmentsIn = (source: Book | Reader, batchId: Id, studentId: Id):
     .where('enrolments', 'studentId', studentId)
     .filter((enrolment) => enrolment.batchId === batchId);
 
+/** Whether they are in the batch with no last day set. */
+export const isStayingIn = (book: Book, batchId: Id, studentId: Id): boolean =>
+  enrolmentsIn(book, batchId, studentId).some(({ endDate }) => endDate === null);
+
 const nameOrder = new Intl.Collator('en-IN', { numeric: true });
 export const byName = (a: { name: string }, b: { name: string }): number => nameOrder.compare(a.name, b.name);
 
