@@ -3,7 +3,7 @@ import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Avatar, Card, FieldError, Input, Row, Stack, Text } from '..';
-import { makeStyles } from '../../theme';
+import { fontFamily, makeStyles } from '../../theme';
 import type { MarksCursor } from './useMarksCursor';
 
 /** "a" or a dash, which number pads have, means absent. A digit typed after it takes its place. */
@@ -68,5 +68,5 @@ export const MarksRow = memo(function MarksRow(props: MarksRowProps) {
 const useStyles = makeStyles(({ space }) => ({
   card: { paddingVertical: space.sm, paddingLeft: space.md, paddingRight: space.sm, gap: space.xs },
   box: { width: 116 },
-  digits: { textAlign: 'right' },
+  digits: { textAlign: 'right', fontFamily: fontFamily('bold', 'latin') },
 }));

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Id, Student } from '@takhti/domain';
 import { useMemo, useState, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 /** Whose marks are being typed, and the way to the next box in a list that draws only some of its rows. */
 export function useMarksCursor(
@@ -13,19 +13,18 @@ export function useMarksCursor(
   const [boxes] = useState(() => focusableBoxes(firstId));
 
   const moves = useMemo(() => {
+    function stop() {
+      setActiveId(undefined);
+      Keyboard.dismiss();
+    }
     function goTo(index: number) {
       const id = students[index]?.id;
+      if (!id) return stop();
       setActiveId(id);
-      if (!id) return;
       boxes.focus(id);
       void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
     }
-    function advance(fromId: Id) {
-      const next = students.findIndex(({ id }) => id === fromId) + 1;
-      if (next === students.length) boxes.blur(fromId);
-      goTo(next);
-    }
-    return { goTo, advance };
+    return { stop, goTo, advance: (fromId: Id) => goTo(students.findIndex(({ id }) => id === fromId) + 1) };
   }, [students, boxes, list]);
 
   return { ...moves, activeId, onFocus: setActiveId, attach: boxes.attach };
@@ -42,7 +41,6 @@ function focusableBoxes(awaitedId: Id | undefined) {
   }
   return {
     focus,
-    blur: (id: Id) => drawn.get(id)?.blur(),
     attach(id: Id, box: TextInput | null) {
       if (!box) return void drawn.delete(id);
       drawn.set(id, box);

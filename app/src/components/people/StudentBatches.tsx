@@ -12,7 +12,7 @@ import {
 } from '@takhti/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, Pill, Ring, Row, SectionHeading, Stack, Text } from '..';
+import { Button, IconButton, ListRow, Pill, Ring, Row, SectionHeading, Stack, Text } from '..';
 import { useActor, useToday } from '../../hooks';
 import { useFormat } from '../../locales';
 import { useStack } from '../../navigation';
@@ -24,9 +24,11 @@ function PlaceRow({ book, place }: { book: Book; place: Place }) {
   const format = useFormat();
   const stack = useStack();
   const owner = useActor().role === 'owner';
+  const [unfolded, setUnfolded] = useState(false);
   const [leaving, setLeaving] = useState(false);
   const { batch, enrolment, current } = place;
   const { studentId, startDate, endDate } = enrolment;
+  const changeable = owner && !endDate;
   const counts = batchAttendanceOf(book, batch.id, studentId);
   const percent = attendancePercent(counts);
   const fee = monthlyFeeOf(enrolment, batch);
@@ -62,9 +64,20 @@ function PlaceRow({ book, place }: { book: Book; place: Place }) {
           </Ring>
         }
         onPress={() => stack.navigate('BatchDetail', { batchId: batch.id })}
+        actions={
+          changeable && (
+            <IconButton
+              icon={unfolded ? 'chevron-up' : 'ellipsis-horizontal'}
+              variant="tinted"
+              tone="neutral"
+              label={t('detail.options', { batch: batch.name })}
+              onPress={() => setUnfolded(!unfolded)}
+            />
+          )
+        }
         footer={
-          owner &&
-          !endDate && (
+          changeable &&
+          unfolded && (
             <Row>
               {actions.map(({ name, onPress }) => (
                 <Button

@@ -1,16 +1,14 @@
 import { familyOf, formatPhone, type Book, type Phone, type Student } from '@takhti/domain';
 import { useTranslation } from 'react-i18next';
-import { Group, IconButton, SettingsRow, Stack, useToast } from '..';
-import { useServices, useToday } from '../../hooks';
+import { Group, IconButton, SettingsRow, Stack } from '..';
+import { useToday } from '../../hooks';
 import { useStack } from '../../navigation';
-import { callPhone } from '../../services/handOver';
 import { StudentRow } from './StudentRow';
+import { useCall } from './useCall';
 
 function PhoneRow({ phone, whose }: { phone: Phone; whose: string }) {
   const { t } = useTranslation('people');
-  const { links } = useServices();
-  const toast = useToast();
-  const call = () => callPhone(links, phone).catch(() => toast.error(t('detail.cannotCall')));
+  const call = useCall();
   return (
     <SettingsRow
       icon="person-outline"
@@ -22,7 +20,7 @@ function PhoneRow({ phone, whose }: { phone: Phone; whose: string }) {
           variant="tinted"
           tone="success"
           label={t('detail.call', { name: whose })}
-          onPress={call}
+          onPress={() => call(phone)}
         />
       }
     />
@@ -50,7 +48,7 @@ export function StudentContacts({ book, student }: { book: Book; student: Studen
           icon="chatbubbles-outline"
           tone="warning"
           label={t(channel === 'both' ? 'detail.bothChannels' : `channels.${channel}`)}
-          hint={t('form.channel')}
+          hint={t('detail.preferredChannel')}
         />
       </Group>
       {siblings.length > 0 && (

@@ -31,7 +31,9 @@ export function StudentSummary({ history, student }: { history: History; student
   const format = useFormat();
   const styles = useStyles();
   const owner = useActor().role === 'owner';
-  const { book, status } = history;
+  const { book, status, problem } = history;
+  // Without older rows a percentage covers only what the phone holds. Open dues are always all there.
+  const shown = (percent: number | null) => (status === 'loading' ? '…' : percentText(percent));
   const scores = summariseScores(testsOf(book, student.id), student.id);
   return (
     <Hero tone={student.archived ? 'neutral' : undefined}>
@@ -49,14 +51,13 @@ export function StudentSummary({ history, student }: { history: History; student
         </Stack>
       </Row>
       <Row wrap align="stretch">
-        {/* Until older rows arrive, these two cover only what the phone holds. Open dues are always all there. */}
         <Figure
-          label={t(status === 'ready' ? 'detail.attendance' : 'detail.recentAttendance')}
-          value={percentText(attendancePercent(attendanceOf(book, student.id)))}
+          label={t(problem ? 'detail.recentAttendance' : 'detail.attendance')}
+          value={shown(attendancePercent(attendanceOf(book, student.id)))}
         />
         <Figure
-          label={t(status === 'ready' ? 'detail.average' : 'detail.recentAverage')}
-          value={percentText(scores.percent)}
+          label={t(problem ? 'detail.recentAverage' : 'detail.average')}
+          value={shown(scores.percent)}
         />
         {owner && <Figure label={t('detail.owes')} value={format.money(outstandingOf(book, student.id))} />}
       </Row>

@@ -1,4 +1,4 @@
-import { enrolmentsIn, type Book, type Id, type Student } from '@takhti/domain';
+import { isStayingIn, type Book, type Id, type Student } from '@takhti/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconSquare, List, ListRow, Screen } from '../../../components';
@@ -12,9 +12,7 @@ export function ChooseBatch({ book, student }: { book: Book; student: Student })
   const stack = useStack();
   const [batchId, setBatchId] = useState<Id>();
   const batch = batchId && book.batches.get(batchId);
-  const open = useBatchOptions().filter(({ value }) =>
-    enrolmentsIn(book, value, student.id).every(({ endDate }) => endDate),
-  );
+  const open = useBatchOptions().filter(({ value }) => !isStayingIn(book, value, student.id));
 
   function finish() {
     setBatchId(undefined);

@@ -2,11 +2,11 @@ import {
   addDays,
   filterDirectory,
   firstDayOf,
+  isStayingIn,
   monthAfter,
   monthOf,
   promoteBatch,
   type Batch,
-  type Id,
 } from '@takhti/domain';
 import { difference } from 'es-toolkit';
 import { useMemo, useState } from 'react';
@@ -41,12 +41,13 @@ function Promotion({ batch }: { batch: Batch }) {
   const book = useBook();
   const today = useToday();
   const [step, setStep] = useState<'students' | 'batch'>('students');
-  const [leaverIds, setLeaverIds] = useState<Id[]>([]);
   const listings = useMemo(
     () => filterDirectory(book, { batchId: batch.id }, today),
     [book, batch.id, today],
   );
   const everyone = listings.map(({ student }) => student.id);
+  const [leaverIds, setLeaverIds] = useState(() => everyone.filter((id) => !isStayingIn(book, batch.id, id)));
+  const [ticksChanged, setTicksChanged] = useState(false);
   const studentIds = difference(everyone, leaverIds);
   const counts = { staying: studentIds.length, leaving: everyone.length - studentIds.length };
   const comingFirst = firstDayOf(monthAfter(monthOf(addDays(today, -1))));
@@ -63,9 +64,11 @@ function Promotion({ batch }: { batch: Batch }) {
       keepOwnFees: true,
     },
     async save(values) {
+      const recap = t('promote.recap', { ...counts, date: format.day(values.startDate) });
       const sure = await dialog.confirm({
         title: t('promote.question', { from: batch.name, to: values.name }),
-        message: t('promote.recap', { ...counts, date: format.day(values.startDate) }),
+        message:
+          values.startDate > today ? `${recap} ${t('promote.archiveLater', { batch: batch.name })}` : recap,
         confirmLabel: t('promote.confirm'),
       });
       return sure ? save('batch.promote', { ...values, studentIds }) : undefined;
@@ -75,7 +78,7 @@ function Promotion({ batch }: { batch: Batch }) {
       stack.popTo('BatchDetail', { batchId: id });
     },
   });
-  useLeaveGuard({ isDirty: form.formState.isDirty || leaverIds.length > 0, isSubmitting: form.busy });
+  useLeaveGuard({ isDirty: form.formState.isDirty || ticksChanged, isSubmitting: form.busy });
   const frame = {
     title: t('promote.title', { batch: batch.name }),
     subtitle: t(`promote.steps.${step}`),
@@ -94,7 +97,10 @@ function Promotion({ batch }: { batch: Batch }) {
         <StudentChecklist
           listings={listings}
           chosen={studentIds}
-          onChange={(chosen) => setLeaverIds(difference(everyone, chosen))}
+          onChange={(chosen) => {
+            setLeaverIds(difference(everyone, chosen));
+            setTicksChanged(true);
+          }}
           header={<Notice message={t('promote.untick')} />}
           empty={
             <EmptyState icon="people-outline" title={t('promote.nobody')} message={t('promote.nobodyHint')} />

@@ -36,12 +36,12 @@ function Marks({ book, test }: { book: Book; test: Test }) {
   const entry = useMarksEntry(test);
   const blanks = students.filter(({ id }) => !entry.textOf(id));
   const list = useRef<FlashListRef<Student>>(null);
-  const { activeId, goTo, ...cursor } = useMarksCursor(
+  const { activeId, goTo, stop, ...cursor } = useMarksCursor(
     students,
     list,
     blanks[0] === students[0] ? blanks[0]?.id : undefined,
   );
-  const allowLeaving = useLeaveGuard(entry.changed, entry.discard);
+  useLeaveGuard(entry.changed, entry.discard);
   const testId = test.id;
   const standing = standingOf(test);
   const entered = t('marks.entered', { entered: students.length - blanks.length, count: students.length });
@@ -58,7 +58,7 @@ function Marks({ book, test }: { book: Book; test: Test }) {
     setSaving(false);
     if (!ok) return;
     entry.discard();
-    allowLeaving();
+    stop();
     const send =
       blanks.length < students.length &&
       (await dialog.confirm({
@@ -69,7 +69,6 @@ function Marks({ book, test }: { book: Book; test: Test }) {
         cancelLabel: t('marks.notNow'),
       }));
     if (send) await sendResults();
-    else stack.goBack();
   }
 
   function markAbsent(studentId: string) {
@@ -88,14 +87,17 @@ function Marks({ book, test }: { book: Book; test: Test }) {
         onPress={() => markAbsent(activeId)}
       />
       <Button grow variant="secondary" label={t('marks.next')} onPress={() => cursor.advance(activeId)} />
-      <Button
-        grow
-        label={t('common:save')}
-        aria-label={t('marks.save')}
-        busy={saving}
-        disabled={!entry.changed}
-        onPress={saveMarks}
-      />
+      {entry.changed ? (
+        <Button
+          grow
+          label={t('common:save')}
+          aria-label={t('marks.save')}
+          busy={saving}
+          onPress={saveMarks}
+        />
+      ) : (
+        <Button grow label={t('common:done')} onPress={stop} />
+      )}
     </Row>
   );
   const mainAction = entry.changed ? (

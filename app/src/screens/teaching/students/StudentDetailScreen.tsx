@@ -1,12 +1,13 @@
 import { formatMoney, NO_MONEY, outstandingOf, type Student } from '@takhti/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, IconButton, Notice, Row, Screen, Segments, useDialog } from '../../../components';
+import { Button, Columns, IconButton, Notice, Screen, Segments, useDialog } from '../../../components';
 import { StudentFees } from '../../../components/fees/StudentFees';
 import { StudentGate } from '../../../components/fees/StudentGate';
 import { StudentMessages } from '../../../components/messages/StudentMessages';
 import { PartialNotice } from '../../../components/people/PartialNotice';
 import { RestoreSheet } from '../../../components/people/RestoreSheet';
+import { StudentActions } from '../../../components/people/StudentActions';
 import { StudentBatches } from '../../../components/people/StudentBatches';
 import { StudentContacts } from '../../../components/people/StudentContacts';
 import { StudentScores } from '../../../components/people/StudentScores';
@@ -76,24 +77,7 @@ function StudentDetail({ history, student }: { history: History; student: Studen
           action={owner ? { label: t('common:restore'), onPress: () => setRestoring(true) } : undefined}
         />
       )}
-      <Row align="stretch">
-        {!archived && (
-          <Button
-            small
-            grow
-            variant="secondary"
-            label={t('detail.sendMessage')}
-            onPress={() => stack.navigate('MessageStudent', { studentId })}
-          />
-        )}
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={t('detail.report')}
-          onPress={() => stack.navigate('Reports', { studentId })}
-        />
-      </Row>
+      <StudentActions student={student} />
       <Segments
         options={TABS.filter((it) => owner || it !== 'fees').map((value) => ({
           value,

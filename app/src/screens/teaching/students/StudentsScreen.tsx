@@ -1,5 +1,15 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { filterDirectory, searchDirectory, type Id, type Listing, type StudentFilter } from '@takhti/domain';
-import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, List, Loading, Screen, SearchBox } from '../../../components';
 import { PartialNotice } from '../../../components/people/PartialNotice';
@@ -39,14 +49,17 @@ function NoStudents({ narrowed }: { narrowed: boolean }) {
   );
 }
 
+type ListRef = RefObject<FlashListRef<Listing> | null>;
+
 interface MatchesProps {
   matches: readonly Listing[];
   history: History;
   narrowed: boolean;
+  list: ListRef;
 }
 
 /** Apart from the search box, so that a letter shows before the rows are drawn again. */
-const Matches = memo(function Matches({ matches, history, narrowed }: MatchesProps) {
+const Matches = memo(function Matches({ matches, history, narrowed, list }: MatchesProps) {
   const { t } = useTranslation('people');
   const stack = useStack();
   const today = useToday();
@@ -55,6 +68,7 @@ const Matches = memo(function Matches({ matches, history, narrowed }: MatchesPro
   const { book, status, problem } = history;
   return (
     <List
+      ref={list}
       data={matches}
       keyExtractor={idOf}
       renderItem={({ item: { student } }) => (
@@ -90,6 +104,8 @@ export function StudentsScreen() {
   const query = useDeferredValue(search);
   const matches = useMemo(() => searchDirectory(listed, query), [listed, query]);
   const narrowed = listed.length > 0 || Object.values(filter).some(Boolean);
+  const list: ListRef = useRef(null);
+  useEffect(() => list.current?.scrollToTop(), [query, filter]);
 
   return (
     <Screen
@@ -114,7 +130,7 @@ export function StudentsScreen() {
         </>
       }
     >
-      <Matches matches={matches} history={history} narrowed={narrowed} />
+      <Matches list={list} matches={matches} history={history} narrowed={narrowed} />
     </Screen>
   );
 }
