@@ -7,7 +7,7 @@ interface Look {
   tone: Tone;
 }
 
-export const WORDING_LOOKS: Record<Wording, Look> = {
+export const WORDING_LOOKS = {
   absent: { icon: 'close-circle', tone: 'danger' },
   correction: { icon: 'swap-horizontal', tone: 'info' },
   late: { icon: 'time', tone: 'warning' },
@@ -17,7 +17,7 @@ export const WORDING_LOOKS: Record<Wording, Look> = {
   homework: { icon: 'book', tone: 'violet' },
   result: { icon: 'ribbon', tone: 'primary' },
   custom: { icon: 'chatbubble', tone: 'primary' },
-};
+} as const satisfies Record<Wording, Look>;
 
 export const STATUS_LOOKS: Record<Message['status'], Look> = {
   queued: { icon: 'time-outline', tone: 'warning' },

@@ -162,6 +162,7 @@ export const messages = {
       notice: 'Date',
       homework: 'Due date',
     },
+    forExample: 'e.g. {{text}}',
     titleExample: {
       notice: "Parents' meeting",
       homework: 'Chapter 4 exercises',

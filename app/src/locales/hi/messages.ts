@@ -164,6 +164,7 @@ export const messages: typeof en = {
       notice: 'तारीख़',
       homework: 'जमा करने की तारीख़',
     },
+    forExample: 'जैसे {{text}}',
     titleExample: {
       notice: 'अभिभावक बैठक',
       homework: 'अध्याय 4 के सवाल',
@@ -270,7 +271,7 @@ export const messages: typeof en = {
   },
   template: {
     when: {
-      absent: 'जब छात्र कक्षा में न आए',
+      absent: 'जब छात्र क्लास में न आए',
       correction: 'जब अलर्ट के बाद हाज़िरी बदले',
       late: 'जब छात्र देर से आए',
       receipt: 'भुगतान के बाद',

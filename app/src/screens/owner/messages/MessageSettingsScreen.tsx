@@ -115,7 +115,7 @@ export function MessageSettingsScreen() {
           </Group>
           <Group title={t('panes.email')} tone="info">
             <SettingsRow
-              icon="mail"
+              icon="mail-outline"
               tone={emailReady ? 'success' : 'warning'}
               label={t(emailReady ? 'email.on' : 'email.off')}
               hint={t(emailReady ? 'email.onHint' : 'email.offHint')}
@@ -138,7 +138,13 @@ export function MessageSettingsScreen() {
             {TEMPLATE_IDS.map((id) => (
               <SettingsRow
                 key={id}
-                leading={<IconSquare {...WORDING_LOOKS[id]} size={42} />}
+                leading={
+                  <IconSquare
+                    icon={`${WORDING_LOOKS[id].icon}-outline`}
+                    tone={WORDING_LOOKS[id].tone}
+                    size={42}
+                  />
+                }
                 label={t(`wording.${id}`)}
                 hint={t(`template.when.${id}`)}
                 value={templates.get(id)?.text ? t('template.edited') : undefined}

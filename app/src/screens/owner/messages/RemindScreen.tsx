@@ -85,10 +85,12 @@ export function RemindScreen() {
         </Stack>
       </Hero>
       <Stack gap="sm">
-        <SectionHeading title={t('sample')} tone="success" />
-        <Bubble text={preview.sample} />
         <ReachPills reach={preview} />
         {families > 1 && <Text variant="caption">{t('remind.ownAmounts')}</Text>}
+      </Stack>
+      <Stack gap="sm">
+        <SectionHeading title={t('sample')} tone="success" />
+        <Bubble text={preview.sample} />
       </Stack>
       {remindedToday > 0 && <Notice message={t('remind.leftOut', { count: remindedToday })} />}
       {!upiId && (

@@ -143,13 +143,13 @@ function PostForm({ batches, editing }: { batches: Batch[]; editing?: Post }) {
               control={control}
               name="title"
               label={t('compose.title')}
-              placeholder={t(`compose.titleExample.${type}`)}
+              placeholder={t('compose.forExample', { text: t(`compose.titleExample.${type}`) })}
             />
             <TextField
               control={control}
               name="body"
               label={t('compose.body')}
-              placeholder={t(`compose.bodyExample.${type}`)}
+              placeholder={t('compose.forExample', { text: t(`compose.bodyExample.${type}`) })}
               multiline
             />
             <DateField
