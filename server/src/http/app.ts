@@ -31,11 +31,15 @@ export interface HttpOptions {
   proxies?: number;
 }
 
+const CHUNK_BYTES = 128 * 1024;
+
 // Ids are random, so harder compression takes several times as long and saves little.
 const QUICK_COMPRESSION = {
-  threshold: 4096,
+  // A smaller answer fits TCP's first window, and would arrive no sooner.
+  threshold: 12_000,
+  chunkSize: CHUNK_BYTES,
   level: constants.Z_BEST_SPEED,
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  brotli: { chunkSize: CHUNK_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
 };
 
 export function createApp(context: ServerContext, options: HttpOptions): Express {

@@ -10,7 +10,8 @@ import {
 } from '@takhti/domain';
 import type { Statement } from '../db/statement';
 import { childrenOf } from './children';
-import { columnOf, layoutOf, rowColumnsOf, tableOf, toDomain, type ColumnLayout } from './layout';
+import { conditionSql } from './conditions';
+import { columnOf, layoutOf, rowColumnsOf, tableOf, toDomain } from './layout';
 
 /** A member, or the server itself, which sees all that an owner does. */
 export type Viewer = Membership | { instituteId: Id; id?: undefined; role?: undefined };
@@ -32,7 +33,7 @@ export class Selector {
   ) {}
 
   static for(statement: Statement, viewer: Viewer, selection: Selection): Selector {
-    const institute = statement.bind(viewer.instituteId, 'uuid');
+    const institute = statement.bindUnseen(viewer.instituteId, 'uuid');
     const seesAll = viewer.id === undefined || viewer.role === 'owner';
     const allowed = seesAll ? undefined : new Selector(statement, institute, tutorRows(viewer.id));
     return new Selector(statement, institute, selection, allowed);
@@ -94,38 +95,9 @@ export class Selector {
 
   private test(table: TableName, { top: _, ...conditions }: AnyClause): string {
     const tests = Object.entries<Condition>(conditions).map(([field, condition]) =>
-      this.condition(columnOf(table, field), condition),
+      conditionSql(this.statement, columnOf(table, field), condition, (link) => this.valuesOf(link)),
     );
     return tests.join(' and ') || 'true';
-  }
-
-  private condition({ name, type, definition }: ColumnLayout, condition: Condition): string {
-    const column = `t.${name}`;
-    const isList = type.endsWith('[]');
-    if ('length' in condition) {
-      const values = condition.filter((value) => value !== null);
-      if (isList) return `${column} && ${this.statement.bind(values, type)}`;
-      // One value is the usual case, and lets the planner count on a single row.
-      const test =
-        values.length === 1
-          ? `${column} = ${this.statement.bind(values[0], type)}`
-          : `${column} = any(${this.statement.bind(values, `${type}[]`)})`;
-      return values.length < condition.length ? `(${test} or ${column} is null)` : test;
-    }
-    if ('among' in condition) {
-      const values = this.valuesOf(condition.among);
-      if (!values) return 'false';
-      return isList ? `${column} && array(${values})` : `${column} in (${values})`;
-    }
-    if ('fromLeast' in condition) {
-      const values = this.valuesOf(condition.fromLeast);
-      return values ? `${column} >= (select min(value) from (${values}) linked)` : 'false';
-    }
-    const bound = (operator: string, value: unknown) =>
-      value === undefined
-        ? `${column} is not null`
-        : `${column} ${operator} ${this.statement.bind(definition.mapToDriverValue(value), type)}`;
-    return `${bound('>=', condition.from)} and ${bound('<=', condition.to)}`;
   }
 
   private valuesOf({ table, field }: Link): string | null {
@@ -140,6 +112,6 @@ export class Selector {
       const { name, type } = columnOf(table, field);
       return `t.${name}${type === 'text' ? ' collate "C"' : ''}${top.descending ? ' desc' : ''}`;
     });
-    return ` order by ${order.join(', ')} limit ${this.statement.bind(top.count, 'integer')}`;
+    return ` order by ${order.join(', ')} limit ${top.count}`;
   }
 }

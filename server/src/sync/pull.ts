@@ -14,25 +14,57 @@ import {
   type Selection,
   type TableName,
 } from '@takhti/domain';
+import { without } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { runPrepared } from '../db/statement';
 import { isPartlyHidden } from '../rows/layout';
-import { loadJson, parseBook } from '../rows/load';
+import { loadLists, type RowLists } from '../rows/load';
 import type { Selector } from '../rows/selector';
+import { removedAfter, stillGone } from './tombstones';
 
-/** A reply whose rows are still the JSON text that PostgreSQL wrote. */
 export interface Pulled extends Pick<PullReply, 'cursor' | 'reset' | 'removed' | 'waitingMessages'> {
-  rows: string;
+  lists: RowLists;
 }
 
-interface Extras {
+/** Read in the same statement as the rows, and so from the same snapshot. */
+interface Position {
   cursor: string | null;
-  scopeVersion: string;
-  removed: RemovedIds | null;
   waiting: number | null;
 }
 
-export const nothingNew = (cursor: string): Pulled => ({ cursor, reset: false, rows: '{}', removed: {} });
+export const nothingNew = (cursor: string): Pulled => ({ cursor, reset: false, lists: [], removed: {} });
+
+const newestCursor = ({ institute }: Selector) =>
+  `(select cursor from institute_versions where institute_id = ${institute})`;
+
+const WAITING: Clause<'messages'> = { status: WAITING_STATUSES };
+const countWaiting = (selector: Selector) =>
+  `(select count(*)::integer from (${selector.matching('messages', WAITING)}) waiting)`;
+
+const at = ({ cursor, waiting }: Position) => ({
+  cursor: cursor ?? refuse('noInstitute'),
+  waitingMessages: waiting ?? undefined,
+});
+
+const BULKY: TableName[][] = [['sessions'], ['dues', 'payments']];
+const THE_REST = without(TABLES, ...BULKY.flat());
+
+/** Writing JSON is most of the work, so three connections share it. One cursor in all means one state. */
+async function pullWorkingSet({ pool, clock }: ServerContext, member: Membership): Promise<Pulled> {
+  const selection = workingSet(dayOf(clock()));
+  const load = (tables: readonly TableName[]) =>
+    loadLists<Position>(pool, member, selection, {
+      tables,
+      alongside: (_, selector) => ({
+        cursor: newestCursor(selector),
+        waiting: tables.includes('messages') ? countWaiting(selector) : 'null',
+      }),
+    });
+  const shared = await Promise.all([load(THE_REST), ...BULKY.map(load)]);
+  const agree = shared.every(({ extras }) => extras.cursor === shared[0].extras.cursor);
+  const parts: typeof shared = agree ? shared : [await load(TABLES)];
+  return { ...at(parts[0].extras), reset: true, lists: parts.flatMap(({ lists }) => lists), removed: {} };
+}
 
 function changedAfter(since: number, { role }: Membership): Selection {
   // Told both ends of a range, the planner expects few rows and uses the index.
@@ -42,60 +74,30 @@ function changedAfter(since: number, { role }: Membership): Selection {
   return combine(Object.fromEntries(TABLES.map((table) => [table, [changedIn(table)]])), REFERENCED_ROWS);
 }
 
-function removedAfter(institute: string, since: string, tutor: string | false): string {
-  const theirBatches = `select id from batches where institute_id = ${institute} and ${tutor} = any(tutor_ids)`;
-  return `(select json_object_agg(table_name, ids) from (
-    select table_name, array_agg(id order by id) as ids from tombstones
-    where institute_id = ${institute} and version > ${since}
-      ${tutor ? `and (batch_ids is null or batch_ids && array(${theirBatches}))` : ''}
-    group by table_name) gone)`;
-}
-
-function countWaiting(selector: Selector, onlyIfChanged: boolean): string {
-  const waiting: Clause<'messages'> = { status: WAITING_STATUSES };
-  const count = `(select count(*)::integer from (${selector.matching('messages', waiting)}) waiting)`;
-  return onlyIfChanged
-    ? `case when exists (select from ${selector.taken('messages')}) then ${count} end`
-    : count;
-}
-
-/** A class has the same id when it is made again, and is then both a changed row and a tombstone. */
-function stillGone(removed: RemovedIds, rows: string): RemovedIds {
-  const book = parseBook(rows);
-  return Object.fromEntries(
-    Object.entries(removed)
-      .map(([table, ids]) => [table, ids.filter((id) => !book[table as TableName].has(id))] as const)
-      .filter(([, ids]) => ids.length),
-  );
-}
-
-/** One statement reads the rows and the cursor, so they come from one snapshot. */
-async function pullAfter(
-  context: ServerContext,
-  member: Membership,
-  since: number | undefined,
-): Promise<Pulled> {
-  const reset = since === undefined;
-  const selection = reset ? workingSet(dayOf(context.clock())) : changedAfter(since, member);
-  const { json, extras } = await loadJson<Extras>(context.pool, member, selection, (statement, selector) => {
-    const { institute } = selector;
-    const memberId = statement.bind(member.id, 'uuid');
-    return {
-      cursor: `(select cursor from institute_versions where institute_id = ${institute})`,
-      scopeVersion: `(select scope_version from members where institute_id = ${institute} and id = ${memberId})`,
-      removed: reset
-        ? 'null'
-        : removedAfter(institute, statement.bind(since, 'bigint'), member.role !== 'owner' && memberId),
-      waiting: countWaiting(selector, !reset),
-    };
+async function pullChanges(context: ServerContext, member: Membership, since: number): Promise<Pulled> {
+  type Extras = Position & { scopeVersion: string; removed: RemovedIds | null };
+  const { lists, extras } = await loadLists<Extras>(context.pool, member, changedAfter(since, member), {
+    alongside(statement, selector) {
+      const { institute } = selector;
+      const memberId = statement.bind(member.id, 'uuid');
+      return {
+        cursor: newestCursor(selector),
+        waiting: `case when exists (select from ${selector.taken('messages')}) then ${countWaiting(selector)} end`,
+        scopeVersion: `(select scope_version from members where institute_id = ${institute} and id = ${memberId})`,
+        removed: removedAfter(
+          institute,
+          statement.bindUnseen(since, 'bigint'),
+          member.role !== 'owner' && memberId,
+        ),
+      };
+    },
   });
-  if (!reset && since < Number(extras.scopeVersion)) return pullAfter(context, member, undefined);
+  if (since < Number(extras.scopeVersion)) return pullWorkingSet(context, member);
   return {
-    cursor: extras.cursor ?? refuse('noInstitute'),
-    reset,
-    rows: json,
-    removed: extras.removed ? stillGone(extras.removed, json) : {},
-    waitingMessages: extras.waiting ?? undefined,
+    ...at(extras),
+    reset: false,
+    lists,
+    removed: extras.removed ? stillGone(extras.removed, lists) : {},
   };
 }
 
@@ -111,5 +113,5 @@ export async function pull(
   const [known] = token
     ? await runPrepared<{ version: string }>(context.pool, FIND_CURSOR, [member.instituteId, token])
     : [];
-  return pullAfter(context, member, known && Number(known.version));
+  return known ? pullChanges(context, member, Number(known.version)) : pullWorkingSet(context, member);
 }

@@ -10,24 +10,19 @@ import { Router, type Response } from 'express';
 import { callerOf, memberOf } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { parse } from '../http/problems';
-import { loadJson } from '../rows/load';
+import { jsonOf, loadJson } from '../rows/load';
 import { nothingNew, pull, type Pulled } from './pull';
 
 export function syncRoutes(context: ServerContext): Router {
+  /** The rows go from PostgreSQL to the socket without being parsed. */
   function sendPulled(
     response: Response,
     member: Membership,
-    { rows, ...pulled }: Pulled,
+    { lists, ...pulled }: Pulled,
     verdicts?: Verdict[],
   ) {
-    const rest = {
-      ...pulled,
-      verdicts,
-      member,
-      serverTime: context.clock(),
-      emailReady: Boolean(context.mail),
-    };
-    response.type('json').send(`{"rows":${rows},${JSON.stringify(rest).slice(1)}`);
+    const rest = { ...pulled, verdicts, member, serverTime: context.clock(), emailReady: !!context.mail };
+    response.type('json').send(`{"rows":${jsonOf(lists)},${JSON.stringify(rest).slice(1)}`);
   }
 
   return Router()

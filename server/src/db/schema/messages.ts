@@ -12,7 +12,7 @@ import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { indexOn, instant, keyOf, listed, refers, synced } from './columns';
 import { members, ofInstitute } from './institute';
-import { batches, students } from './roster';
+import { students } from './roster';
 
 export const posts = pgTable(
   'posts',

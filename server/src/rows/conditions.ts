@@ -1,0 +1,55 @@
+import type { Condition, Link } from '@takhti/domain';
+import pg from 'pg';
+import type { Statement } from '../db/statement';
+import type { ColumnLayout } from './layout';
+
+function oneOf(
+  statement: Statement,
+  { name, type, definition }: ColumnLayout,
+  values: (string | boolean)[],
+): string {
+  if (type.endsWith('[]')) return `t.${name} && ${statement.bind(values, type)}`;
+  // Statuses and flags are spelt out, so that a plan that is made once knows how rare they are.
+  const spelt = values.every((value) => typeof value === 'boolean' || definition.enumValues?.includes(value));
+  if (spelt && values.length)
+    return `t.${name} in (${values.map((value) => pg.escapeLiteral(String(value)))})`;
+  return values.length === 1
+    ? `t.${name} = ${statement.bind(values[0], type)}`
+    : `t.${name} = any(${statement.bind(values, `${type}[]`)})`;
+}
+
+/** A test of the row `t`. `valuesOf` gives the query for a link, or null if its table is not selected. */
+export function conditionSql(
+  statement: Statement,
+  layout: ColumnLayout,
+  condition: Condition,
+  valuesOf: (link: Link) => string | null,
+): string {
+  const { name, type, definition } = layout;
+  const column = `t.${name}`;
+  if ('length' in condition) {
+    const test = oneOf(
+      statement,
+      layout,
+      condition.filter((value) => value !== null),
+    );
+    return condition.includes(null) ? `(${test} or ${column} is null)` : test;
+  }
+  if ('among' in condition) {
+    const values = valuesOf(condition.among);
+    if (!values) return 'false';
+    // The first part is tested once, and spares the table a scan when there is nothing to look for.
+    return type.endsWith('[]')
+      ? `${column} && array(${values})`
+      : `exists (${values}) and ${column} in (${values})`;
+  }
+  if ('fromLeast' in condition) {
+    const values = valuesOf(condition.fromLeast);
+    return values ? `${column} >= (select min(value) from (${values}) linked)` : 'false';
+  }
+  const bound = (operator: string, value: unknown) =>
+    value === undefined
+      ? `${column} is not null`
+      : `${column} ${operator} ${statement.bindUnseen(definition.mapToDriverValue(value), type)}`;
+  return `${bound('>=', condition.from)} and ${bound('<=', condition.to)}`;
+}
