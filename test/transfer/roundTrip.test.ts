@@ -46,7 +46,9 @@ describe('an import', () => {
     const owner = await api.owner();
     const rows =
       'Name,Mobile,Batch,Fee,Old dues,Paid this month\nTara,9000000055,Maths,900,700,yes\nDev,9000000066,Maths,900,,400';
+    api.goTo(TODAY, '09:00');
     await send(owner, (await preview(rows)).roster);
+    api.goTo(TODAY, '10:00');
     await api.runDueJobs();
 
     const book = await api.book(owner);

@@ -1,43 +1,39 @@
 import {
   attendancePercent,
   contactLineOf,
-  countMarks,
   formatDay,
   formatMonth,
-  formatWeekday,
   MARKS,
   monthOf,
   standingOf,
-  weekdayOf,
   type BatchReport,
   type Institute,
   type Language,
-  type MarkCounts,
   type RegisterLine,
   type Test,
 } from '@takhti/domain';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, countBy } from 'es-toolkit';
 import { percentText } from '../components/reports/percent';
 import { reportWords } from '../components/reports/reportWords';
 import { html, type Html, type HtmlPart } from './html';
 import { letterhead, type Page } from './page';
 
 // What fits across a landscape page beside the names.
-const CLASSES_ACROSS = 31;
+const CLASSES_ACROSS = 40;
 const TESTS_ACROSS = 8;
 
 const CSS = `
-  body { font-size: 8.5pt; }
+  body { font-size: 8pt; line-height: 1.3; }
   @media screen { body { max-width: 297mm; min-width: 200mm; } }
   .summary { display: flex; justify-content: space-between; align-items: center; gap: 1em; margin-top: 1em; }
   .summary h2 { font-size: 1.6em; }
   .stamp { flex: none; padding: .3em .9em; border: 1.5pt solid black; border-radius: 1em; }
   table { margin-top: 1.2em; }
   table + table { break-inside: avoid; }
-  table :is(th, td):nth-child(n) { padding: .15em .35em; text-align: center; vertical-align: middle; border: .5pt solid silver; overflow-wrap: normal; }
+  table :is(th, td):nth-child(n) { padding: .15em .1em; text-align: center; vertical-align: middle; border: .5pt solid silver; overflow-wrap: normal; }
   table thead tr th:nth-child(n) { font-size: .95em; color: black; letter-spacing: 0; text-transform: none; }
   table .caption:nth-child(n) { padding: .4em 0; font-size: 1.1em; text-align: left; border: 0; }
-  table .name:nth-child(n) { width: 52mm; text-align: left; overflow-wrap: anywhere; }
+  table .name:nth-child(n) { width: 48mm; min-width: 36mm; padding-inline: .4em; text-align: left; overflow-wrap: anywhere; }
   .serial { width: 8mm; }
   th small { display: block; font-weight: 400; color: dimgray; }
   th span { overflow-wrap: anywhere; }
@@ -52,41 +48,32 @@ interface Column {
 
 interface Table {
   title: string;
+  /** Headings over runs of columns, each with how many it spans. */
+  groups?: Record<string, number>;
   columns: Column[];
 }
 
-function countColumns(language: Language, countsOf: (student: RegisterLine) => MarkCounts): Column[] {
-  const { t } = reportWords(language);
-  return [
-    ...MARKS.map((mark): Column => ({
-      heading: t(`classes:mark.${mark}`),
-      cell: (student) => countsOf(student)[mark],
-    })),
-    { heading: '%', cell: (student) => html`<b>${percentText(attendancePercent(countsOf(student)))}</b>` },
-  ];
-}
-
+/** The totals are for the whole period, also where its classes take several tables. */
 function registers({ classes }: BatchReport, language: Language): Table[] {
   const { t } = reportWords(language);
-  const months = groupBy(
-    classes.map(({ date }, index) => ({ date, index })),
-    ({ date }) => monthOf(date),
-  );
-  const tables = Object.entries(months).flatMap(([month, inMonth]) =>
-    chunk(inMonth, CLASSES_ACROSS).map((across) => {
-      const days = across.map(({ date, index }): Column => ({
-        heading: html`${Number(date.slice(8))}<small>${formatWeekday(weekdayOf(date), language)}</small>`,
-        cell: ({ marks: { [index]: mark } }) =>
-          mark && html`<span class="${mark}">${t(`letter.${mark}`)}</span>`,
-      }));
-      const counts = countColumns(language, ({ marks }) =>
-        countMarks(across.flatMap(({ index }) => marks[index] ?? [])),
-      );
-      return { title: `${t('attendance')}, ${formatMonth(month, language)}`, columns: [...days, ...counts] };
-    }),
-  );
-  const whole = { title: t('wholePeriod'), columns: countColumns(language, ({ attendance }) => attendance) };
-  return tables.length > 1 ? [whole, ...tables] : tables;
+  const totals: Column[] = [
+    ...MARKS.map((mark): Column => ({
+      heading: t(`letter.${mark}`),
+      cell: ({ attendance }) => attendance[mark],
+    })),
+    { heading: '%', cell: ({ attendance }) => html`<b>${percentText(attendancePercent(attendance))}</b>` },
+  ];
+  const days = classes.map(({ date }, index) => ({
+    month: formatMonth(monthOf(date), language, 'short'),
+    heading: Number(date.slice(8)),
+    cell: ({ marks: { [index]: mark } }: RegisterLine) =>
+      mark && html`<span class="${mark}">${t(`letter.${mark}`)}</span>`,
+  }));
+  return chunk(days, CLASSES_ACROSS).map((across) => ({
+    title: t('attendance'),
+    groups: { ...countBy(across, ({ month }) => month), [t('wholePeriod')]: totals.length },
+    columns: [...across, ...totals],
+  }));
 }
 
 function markTables({ tests }: BatchReport, language: Language): Table[] {
@@ -125,7 +112,7 @@ export function batchReportPage(report: BatchReport, institute: Institute): Page
   const key = MARKS.map((mark) => `${t(`letter.${mark}`)}: ${t(`classes:mark.${mark}`)}`).join(', ');
 
   // The title is a row of the head, so that it too repeats on every page.
-  const table = ({ title, columns }: Table): Html =>
+  const table = ({ title, groups, columns }: Table): Html =>
     html`<table>
       <thead>
         <tr>
@@ -133,6 +120,13 @@ export function batchReportPage(report: BatchReport, institute: Institute): Page
             ${title} · ${batch.name} · ${t('staffCopy')}
           </th>
         </tr>
+        ${
+          groups &&
+          html`<tr>
+            <th colspan="2"></th>
+            ${Object.entries(groups).map(([name, span]) => html`<th colspan="${span}">${name}</th>`)}
+          </tr>`
+        }
         <tr>
           <th class="serial">#</th>
           <th class="name">${t('kind.student')}</th>

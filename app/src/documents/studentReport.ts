@@ -20,7 +20,7 @@ import { letterhead, type Page } from './page';
 import { scoreTrend } from './scoreTrend';
 
 const CSS = `
-  article { font-size: 9.5pt; }
+  article { font-size: 10pt; }
   article + article { break-before: page; }
   @media screen { article + article { margin-top: 4em; } }
   article > * + * { margin-top: 1.1em; }

@@ -59,7 +59,7 @@ export function ChartCard({ title, subtitle, kind, slots, series, yRange, yLabel
           </Plot>
           <Stack gap={2} role="status" aria-live="polite">
             <Text variant="caption">{slots[chosen]?.name}</Text>
-            <Row wrap gap="md">
+            <Row wrap gap={0} style={{ columnGap: 12 }}>
               {series.map(({ name, tone }, index) => (
                 <Row key={name} gap="xs">
                   <Icon name={index ? 'ellipse-outline' : 'ellipse'} size={11} color={tone} />

@@ -20,7 +20,7 @@ export const reports = {
   held_one: '{{count}} class held',
   held_other: '{{count}} classes held',
   noClasses: 'No classes in this period',
-  wholePeriod: 'Attendance over the whole period',
+  wholePeriod: 'Whole period',
   letter: { present: 'P', absent: 'A', late: 'L' },
   month: 'Month',
   date: 'Date',

@@ -18,7 +18,7 @@ export const reports: typeof en = {
   held_one: '{{count}} क्लास हुई',
   held_other: '{{count}} क्लासें हुईं',
   noClasses: 'इस अवधि में कोई क्लास नहीं',
-  wholePeriod: 'पूरी अवधि की हाज़िरी',
+  wholePeriod: 'पूरी अवधि',
   letter: { present: 'P', absent: 'A', late: 'L' },
   month: 'महीना',
   date: 'तारीख़',
