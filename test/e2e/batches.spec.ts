@@ -6,18 +6,18 @@ test('the batch form puts each fault on its field and keeps what was typed', asy
   await page.getByLabel('Subject').fill('Physics');
   await page.getByLabel('Start time').fill('18:00');
   await page.getByLabel('End time').fill('17:00');
-  await page.getByLabel('Monthly fee').fill('two thousand');
   await button(page, 'Create batch').click();
   await expect(page.getByRole('alert')).toContainText([
     'Fill this in.',
     'Choose at least one day.',
     'The end time must be after the start time.',
-    'Enter an amount in rupees',
   ]);
 
   await page.getByLabel('Batch name').fill('Physics XI');
   await page.getByRole('checkbox', { name: 'Sun' }).click();
   await page.getByLabel('End time').fill('19:00');
+  await page.getByLabel('Monthly fee').fill('two thousand');
+  await expect(page.getByRole('alert')).toHaveText([/Enter an amount in rupees/]);
   await page.getByLabel('Monthly fee').fill('');
   await app.goOffline();
   await button(page, 'Create batch').click();

@@ -66,7 +66,7 @@ test('an extra class is added and marked offline, beside the regular one', async
   await page.getByLabel('End time').fill('20:00');
   await button(page, 'Add class').click();
   await button(page, 'Not now').click();
-  await button(page, /Today 7:00–8:00 PM.*Extra class/).click();
+  await button(page, /Today · 7:00–8:00 PM.*Extra class/).click();
   await button(page, 'Save attendance').click();
   await expect(button(page, /7:00–8:00 PM.*3 present/)).toBeVisible();
   await expect(button(page, /5:00–6:00 PM.*Unmarked/)).toBeVisible();
@@ -97,7 +97,7 @@ test('a new timetable starts on its day and leaves the past alone', async ({
   await expect(button(page, /Cancel class: Tue, 24 Nov/)).toBeVisible();
   await expect(button(page, /Cancel class: (Mon|Wed)/)).toHaveAccessibleName(/18 Nov/);
   await page.getByRole('radio', { name: 'Past' }).click();
-  await expect(button(page, /^Mon, 16 Nov.*3 present/)).toBeVisible();
+  await expect(button(page, /^16 Nov Mon.*3 present/)).toBeVisible();
   await expect(button(page, /Unmarked/)).toHaveCount(0);
 });
 
@@ -123,13 +123,13 @@ test('forgotten sheets on Home are filled in, told or not, or called off', async
   await setClock('2026-11-24');
   await app.open(owner);
   await button(page, 'No class: Physics XI, Mon, 23 Nov').click();
-  await button(page, /^Physics XI Mon, 16 Nov/).click();
+  await button(page, /^16 Nov Physics XI/).click();
   await button(page, 'Tara Rao, Present').click();
   await button(page, 'Save attendance').click();
   await button(page, 'Save without telling').click();
   await expect(button(page, /^No class:/)).toHaveCount(1);
 
-  await button(page, /^Physics XI Wed, 18 Nov/).click();
+  await button(page, /^18 Nov Physics XI/).click();
   await button(page, 'Meera Nair, Present').click();
   await button(page, 'Save attendance').click();
   await button(page, 'Save and tell parents').click();

@@ -20,7 +20,7 @@ import { withdrawAbout } from '../messages/queueing';
 import { isLockedFor, requireRunning, requireTaught } from './access';
 import { holidayOn, plannedSession, regularSessionId } from './calendar';
 import { countMarks, heldOf } from './marks';
-import type { Batch, Session } from './rows';
+import type { Batch, Session, Timetable } from './rows';
 
 /** A regular class is named by its batch and day. Only an extra class needs its id. */
 export const sessionRef = z.object({ batchId: idField, date: dayField, sessionId: idField.optional() });
@@ -29,15 +29,9 @@ export type SessionRef = z.output<typeof sessionRef>;
 export const sessionIdOf = ({ batchId, date, sessionId }: SessionRef) =>
   sessionId ?? regularSessionId(batchId, date);
 
-const hours = z.object({ startTime: timeField, endTime: timeField });
-
-export const endsAfterStart = z.refine<z.output<typeof hours>>(
+export const endsAfterStart = z.refine<Pick<Timetable, 'startTime' | 'endTime'>>(
   ({ startTime, endTime }) => endTime > startTime,
-  {
-    ...says('endBeforeStart', 'endTime'),
-    // A fault in some other field would otherwise hide this one until the next try.
-    when: ({ value }) => hours.safeParse(value).success,
-  },
+  says('endBeforeStart', 'endTime'),
 );
 
 /** Sessions, with the rows that change when they do. */
@@ -83,7 +77,9 @@ export function putSession(draft: Draft, session: Session): Session {
 export const addExtraClass = defineCommand({
   access: 'teaching',
   offline: true,
-  payload: hours.extend({ batchId: idField, date: dayField }).check(endsAfterStart),
+  payload: z
+    .object({ batchId: idField, date: dayField, startTime: timeField, endTime: timeField })
+    .check(endsAfterStart),
   needs: ({ batchId }, { id }) => ({ batches: [{ id: [batchId] }], sessions: [{ id: [id] }] }),
   run(draft, { batchId, date, startTime, endTime }, { id, actor, at }) {
     const batch = requireRunning(requireTaught(draft, batchId, actor));

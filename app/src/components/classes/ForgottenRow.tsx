@@ -42,7 +42,7 @@ export function ForgottenRow({
     <ListRow
       plain={plain}
       title={batch.name}
-      subtitle={dotted(words.day(ref.date), format.time(startTime))}
+      subtitle={dotted(words.weekday(ref.date), format.time(startTime))}
       leading={<DayTile day={ref.date} tone="warning" />}
       onPress={() => stack.navigate('AttendanceSheet', ref)}
       actions={

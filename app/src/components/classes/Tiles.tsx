@@ -24,14 +24,9 @@ export function TimeTile({ time, tone }: { time: ClockTime; tone: Tone }) {
   return <Tile figure={figure} unit={unit} tone={tone} />;
 }
 
-/** Decorative: its row names the day in words. */
 export function DayTile({ day, tone }: { day: Day; tone: Tone }) {
   const month = useFormat().month(monthOf(day), 'name');
-  return (
-    <View aria-hidden>
-      <Tile figure={String(Number(day.slice(-2)))} unit={month} tone={tone} />
-    </View>
-  );
+  return <Tile figure={String(Number(day.slice(-2)))} unit={month} tone={tone} />;
 }
 
 const useStyles = makeStyles(({ radius, space }) => ({

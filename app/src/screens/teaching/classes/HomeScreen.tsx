@@ -9,6 +9,7 @@ import {
   IconSquare,
   ListRow,
   Screen,
+  SectionHeading,
   Stack,
   useLayout,
 } from '../../../components';
@@ -23,6 +24,7 @@ import { FirstSteps } from './home/FirstSteps';
 import { ForgottenSheets } from './home/ForgottenSheets';
 import { Greeting } from './home/Greeting';
 import { MonthFees } from './home/MonthFees';
+import { Tomorrow } from './home/Tomorrow';
 
 const MOST_CLASSES = 10;
 /** So many cards leave the month's fees on a phone's first screen. */
@@ -34,7 +36,7 @@ function Dashboard() {
   const today = useToday();
   const time = clockTimeOf(useNow());
   const stack = useStack();
-  const { wide, hasSidebar } = useLayout();
+  const { wide } = useLayout();
   const isOwner = useActor().role === 'owner';
   const classes = useMemo(() => classesOn(book, today), [book, today]);
   const shown = classesAround(classes, time, MOST_CLASSES);
@@ -52,17 +54,20 @@ function Dashboard() {
     <>
       <Greeting time={time} classes={classes} />
       <Columns>
-        <ClassSection title={t('home.today')} classes={first}>
-          {!classes.length && (
-            <ListRow
-              title={t('home.free')}
-              subtitle={t('home.freeMessage')}
-              leading={<IconSquare icon="cafe-outline" size={46} />}
-              onPress={() => stack.navigate('Batches')}
-            />
-          )}
-          {!others.length && seeAll}
-        </ClassSection>
+        <Stack gap="lg">
+          <ClassSection title={t('home.today')} classes={first}>
+            {!classes.length && (
+              <ListRow
+                title={t('home.free')}
+                subtitle={t('home.freeMessage')}
+                leading={<IconSquare icon="cafe-outline" size={46} />}
+                onPress={() => stack.navigate('Batches')}
+              />
+            )}
+            {!others.length && seeAll}
+          </ClassSection>
+          {(wide || !classes.length) && <Tomorrow />}
+        </Stack>
         <Stack gap="lg">
           {isOwner && <MonthFees />}
           <QueueCard />
@@ -72,7 +77,10 @@ function Dashboard() {
             </ClassSection>
           )}
           {isOwner && <ForgottenSheets />}
-          {!hasSidebar && <QuickActions />}
+          <Stack gap="sm">
+            <SectionHeading title={t('home.quickActions')} tone="violet" />
+            <QuickActions />
+          </Stack>
         </Stack>
       </Columns>
     </>
@@ -81,7 +89,7 @@ function Dashboard() {
 
 function Welcome() {
   return (
-    <Columns>
+    <Columns gap={0}>
       <NoBatches />
       {useActor().role === 'owner' && <FirstSteps />}
     </Columns>

@@ -1,7 +1,7 @@
 import { nextClassOf, studentsIn, type Batch } from '@takhti/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, ListRow, Pill } from '../../../../components';
+import { Avatar, ListRow, Pill, Text, useLayout } from '../../../../components';
 import { dotted, useClassWords } from '../../../../components/classes/useClassWords';
 import { useBook, useToday } from '../../../../hooks';
 import { useFormat } from '../../../../locales';
@@ -14,6 +14,7 @@ export const BatchRow = memo(function BatchRow({ batch }: { batch: Batch }) {
   const book = useBook();
   const today = useToday();
   const stack = useStack();
+  const { wide } = useLayout();
   const next = nextClassOf(book, batch, today);
   const size = batch.archived
     ? t('common:archived')
@@ -24,6 +25,14 @@ export const BatchRow = memo(function BatchRow({ batch }: { batch: Batch }) {
       subtitle={dotted(batch.subject, size)}
       leading={
         <Avatar name={batch.subject || batch.name} size={52} tone={batch.archived ? 'neutral' : undefined} />
+      }
+      trailing={
+        wide && (
+          <>
+            <Text variant="label">{words.weekdays(batch)}</Text>
+            <Text variant="caption">{words.hours(batch)}</Text>
+          </>
+        )
       }
       muted={batch.archived}
       onPress={() => stack.navigate('BatchDetail', { batchId: batch.id })}

@@ -2,9 +2,9 @@ import { attendancePercent, memberName, poolCounts, type Batch } from '@takhti/d
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Icon, Ring, Row, Stack, Text, type IconName } from '../../../../components';
 import { useClassWords } from '../../../../components/classes/useClassWords';
+import { attendanceTone, percentText } from '../../../../components/reports/percent';
 import { useBook, useToday } from '../../../../hooks';
 import { useFormat } from '../../../../locales';
-import { attendanceTone, percentText } from './attendanceLook';
 import { BatchLinks } from './BatchLinks';
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
@@ -37,7 +37,7 @@ export function BatchSummary({ batch }: { batch: Batch }) {
           )}
           <Fact icon="calendar-outline" text={words.weekdays(batch)} />
           <Fact icon="time-outline" text={words.hours(batch)} />
-          {tutors.length > 0 && <Fact icon="school-outline" text={tutors.join(', ')} />}
+          {tutors.length > 0 && <Fact icon="person-outline" text={tutors.join(', ')} />}
           {!!batch.monthlyFee && (
             <Fact
               icon="wallet-outline"

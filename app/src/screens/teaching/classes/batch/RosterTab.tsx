@@ -23,11 +23,11 @@ import {
   SectionHeading,
 } from '../../../../components';
 import { NoMatch, SEARCH_FROM, useSearch } from '../../../../components/classes/search';
+import { attendanceTone, percentText } from '../../../../components/reports/percent';
 import { useActor, useBook, useToday } from '../../../../hooks';
 import { useFormat } from '../../../../locales';
 import { useStack } from '../../../../navigation';
 import { ArchivedNotice } from './ArchivedNotice';
-import { attendanceTone, percentText } from './attendanceLook';
 import { BatchSummary } from './BatchSummary';
 
 function StudentRow({ student, batch }: { student: Student; batch: Batch }) {

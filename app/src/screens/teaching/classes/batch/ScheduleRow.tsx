@@ -4,7 +4,7 @@ import { IconButton, ListRow, Pill, Row, Text, useDialog } from '../../../../com
 import { MARK_LOOK } from '../../../../components/classes/markLook';
 import { StatusPill } from '../../../../components/classes/StatusPill';
 import { DayTile } from '../../../../components/classes/Tiles';
-import { useClassWords } from '../../../../components/classes/useClassWords';
+import { dotted, useClassWords } from '../../../../components/classes/useClassWords';
 import { useActor, useBook, useSaveOrTell, useToday } from '../../../../hooks';
 import { useFormat } from '../../../../locales';
 import { useStack } from '../../../../navigation';
@@ -65,8 +65,8 @@ export function ScheduleRow({ batch, session }: BatchClass) {
   const hasStatus = hasCome || status === 'cancelled';
   return (
     <ListRow
-      title={words.day(date)}
-      subtitle={holiday?.reason || words.hours(session)}
+      title={dotted(words.weekday(date), words.hours(session))}
+      subtitle={holiday?.reason}
       leading={<DayTile day={date} tone={cancelledBy ? 'neutral' : extra ? 'violet' : 'primary'} />}
       muted={status === 'cancelled'}
       onPress={hasCome ? () => stack.navigate('AttendanceSheet', refOf(session)) : undefined}
