@@ -17,7 +17,7 @@ import { useActor, useToday } from '../../hooks';
 import { useFormat } from '../../locales';
 import { useStack } from '../../navigation';
 import { LeaveBatchSheet } from './LeaveBatchSheet';
-import { attendanceTone, percentText } from '../../screens/teaching/classes/batch/attendanceLook';
+import { attendanceTone, percentText } from '../reports/percent';
 
 function PlaceRow({ book, place }: { book: Book; place: Place }) {
   const { t } = useTranslation('people');

@@ -5,7 +5,7 @@ import { Button, Card, EmptyState, Group, ListRow, Pill, Ring, Row, Stack, Text 
 import type { History } from '../../hooks';
 import { useFormat } from '../../locales';
 import { useStack } from '../../navigation';
-import { percentText } from '../../screens/teaching/classes/batch/attendanceLook';
+import { percentText } from '../reports/percent';
 
 const PAGE = 20;
 

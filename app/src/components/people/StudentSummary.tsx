@@ -11,7 +11,7 @@ import { Avatar, Hero, Row, Stack, Text } from '..';
 import { useActor, type History } from '../../hooks';
 import { useFormat } from '../../locales';
 import { makeStyles } from '../../theme';
-import { percentText } from '../../screens/teaching/classes/batch/attendanceLook';
+import { percentText } from '../reports/percent';
 
 function Figure({ label, value }: { label: string; value: string }) {
   return (

@@ -11,7 +11,7 @@ export const people: typeof en = {
   saveChanges: 'बदलाव सेव करें',
   notSynced: 'सिंक नहीं हुआ',
   tickAll: 'सब चुनें',
-  untickAll: 'सब हटाएँ',
+  untickAll: 'निशान हटाएँ',
   roles: {
     owner: 'मालिक',
     tutor: 'शिक्षक',

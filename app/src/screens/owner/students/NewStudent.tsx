@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import { useRef } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import {
   Button,
@@ -94,9 +95,15 @@ export function NewStudent({ batchId }: { batchId?: Id }) {
             label={t('form.saveAndAdd')}
             disabled={form.busy}
             onPress={() => submit(true)}
-            grow
+            style={styles.button}
           />
-          <Button icon="checkmark" label={t('common:save')} busy={form.busy} onPress={() => submit(false)} />
+          <Button
+            icon="checkmark"
+            label={t('common:save')}
+            busy={form.busy}
+            onPress={() => submit(false)}
+            style={styles.button}
+          />
         </Row>
       }
     >
@@ -126,3 +133,5 @@ export function NewStudent({ batchId }: { batchId?: Id }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
