@@ -1,0 +1,1 @@
+export { attendanceTone, percentText } from '../../../../components/reports/percent';
