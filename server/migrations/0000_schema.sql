@@ -153,7 +153,6 @@ CREATE TABLE "payments" (
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "payments_pk" PRIMARY KEY("institute_id","id"),
-	CONSTRAINT "payments_receipt_no_once" UNIQUE("institute_id","receipt_no"),
 	CONSTRAINT "payments_mode_listed" CHECK ("payments"."mode" in ('cash', 'upi', 'bank', 'cheque')),
 	CONSTRAINT "payments_amount_positive" CHECK ("payments"."amount" > 0),
 	CONSTRAINT "payments_numbered_unless_brought_forward" CHECK (("payments"."receipt_no" is null) = "payments"."brought_forward")
@@ -396,38 +395,39 @@ ALTER TABLE "cursors" ADD CONSTRAINT "cursors_institute_id_institutes_id_fk" FOR
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "session_tokens_user_id_index" ON "session_tokens" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "attendance_student_id_index" ON "attendance" USING btree ("institute_id","student_id");--> statement-breakpoint
-CREATE INDEX "scores_student_id_index" ON "scores" USING btree ("institute_id","student_id");--> statement-breakpoint
-CREATE INDEX "sessions_batch_id_date_index" ON "sessions" USING btree ("institute_id","batch_id","date");--> statement-breakpoint
-CREATE INDEX "sessions_date_index" ON "sessions" USING btree ("institute_id","date");--> statement-breakpoint
-CREATE INDEX "sessions_version_index" ON "sessions" USING btree ("institute_id","version");--> statement-breakpoint
+CREATE INDEX "attendance_student_id_index" ON "attendance" USING btree ("institute_id","student_id") WHERE "attendance"."student_id" is not null;--> statement-breakpoint
+CREATE INDEX "scores_student_id_index" ON "scores" USING btree ("institute_id","student_id") WHERE "scores"."student_id" is not null;--> statement-breakpoint
+CREATE INDEX "sessions_batch_id_date_index" ON "sessions" USING btree ("institute_id","batch_id","date") WHERE "sessions"."batch_id" is not null;--> statement-breakpoint
+CREATE INDEX "sessions_date_index" ON "sessions" USING btree ("institute_id","date") WHERE "sessions"."date" is not null;--> statement-breakpoint
+CREATE INDEX "sessions_version_index" ON "sessions" USING btree ("institute_id","version") WHERE "sessions"."version" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_one_regular_a_day" ON "sessions" USING btree ("institute_id","batch_id","date") WHERE not "sessions"."extra";--> statement-breakpoint
-CREATE INDEX "tests_batch_id_date_index" ON "tests" USING btree ("institute_id","batch_id","date");--> statement-breakpoint
-CREATE INDEX "tests_date_index" ON "tests" USING btree ("institute_id","date");--> statement-breakpoint
-CREATE INDEX "tests_version_index" ON "tests" USING btree ("institute_id","version");--> statement-breakpoint
-CREATE INDEX "fee_dues_student_id_month_index" ON "fee_dues" USING btree ("institute_id","student_id","month");--> statement-breakpoint
-CREATE INDEX "fee_dues_month_index" ON "fee_dues" USING btree ("institute_id","month");--> statement-breakpoint
-CREATE INDEX "fee_dues_status_pay_by_index" ON "fee_dues" USING btree ("institute_id","status","pay_by");--> statement-breakpoint
-CREATE INDEX "fee_dues_version_index" ON "fee_dues" USING btree ("institute_id","version");--> statement-breakpoint
-CREATE INDEX "payment_allocations_due_id_index" ON "payment_allocations" USING btree ("institute_id","due_id");--> statement-breakpoint
-CREATE INDEX "payments_student_id_index" ON "payments" USING btree ("institute_id","student_id");--> statement-breakpoint
-CREATE INDEX "payments_date_index" ON "payments" USING btree ("institute_id","date");--> statement-breakpoint
-CREATE INDEX "payments_created_at_index" ON "payments" USING btree ("institute_id","created_at");--> statement-breakpoint
-CREATE INDEX "payments_version_index" ON "payments" USING btree ("institute_id","version");--> statement-breakpoint
+CREATE INDEX "tests_batch_id_date_index" ON "tests" USING btree ("institute_id","batch_id","date") WHERE "tests"."batch_id" is not null;--> statement-breakpoint
+CREATE INDEX "tests_date_index" ON "tests" USING btree ("institute_id","date") WHERE "tests"."date" is not null;--> statement-breakpoint
+CREATE INDEX "tests_version_index" ON "tests" USING btree ("institute_id","version") WHERE "tests"."version" is not null;--> statement-breakpoint
+CREATE INDEX "fee_dues_student_id_month_index" ON "fee_dues" USING btree ("institute_id","student_id","month") WHERE "fee_dues"."student_id" is not null;--> statement-breakpoint
+CREATE INDEX "fee_dues_month_index" ON "fee_dues" USING btree ("institute_id","month") WHERE "fee_dues"."month" is not null;--> statement-breakpoint
+CREATE INDEX "fee_dues_status_pay_by_index" ON "fee_dues" USING btree ("institute_id","status","pay_by") WHERE "fee_dues"."status" is not null;--> statement-breakpoint
+CREATE INDEX "fee_dues_version_index" ON "fee_dues" USING btree ("institute_id","version") WHERE "fee_dues"."version" is not null;--> statement-breakpoint
+CREATE INDEX "payment_allocations_due_id_index" ON "payment_allocations" USING btree ("institute_id","due_id") WHERE "payment_allocations"."due_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_receipt_no_once" ON "payments" USING btree ("institute_id","receipt_no") WHERE "payments"."receipt_no" is not null;--> statement-breakpoint
+CREATE INDEX "payments_student_id_index" ON "payments" USING btree ("institute_id","student_id") WHERE "payments"."student_id" is not null;--> statement-breakpoint
+CREATE INDEX "payments_date_index" ON "payments" USING btree ("institute_id","date") WHERE "payments"."date" is not null;--> statement-breakpoint
+CREATE INDEX "payments_created_at_index" ON "payments" USING btree ("institute_id","created_at") WHERE "payments"."created_at" is not null;--> statement-breakpoint
+CREATE INDEX "payments_version_index" ON "payments" USING btree ("institute_id","version") WHERE "payments"."version" is not null;--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_institute_at_a_time" ON "members" USING btree ("user_id") WHERE "members"."status" = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_per_mailbox" ON "members" USING btree ("mailbox","institute_id") WHERE "members"."status" <> 'removed';--> statement-breakpoint
-CREATE INDEX "messages_student_id_status_index" ON "messages" USING btree ("institute_id","student_id","status");--> statement-breakpoint
-CREATE INDEX "messages_source_id_index" ON "messages" USING btree ("institute_id","source_id");--> statement-breakpoint
-CREATE INDEX "messages_status_index" ON "messages" USING btree ("institute_id","status");--> statement-breakpoint
+CREATE INDEX "messages_student_id_status_index" ON "messages" USING btree ("institute_id","student_id","status") WHERE "messages"."student_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_source_id_index" ON "messages" USING btree ("institute_id","source_id") WHERE "messages"."source_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_status_index" ON "messages" USING btree ("institute_id","status") WHERE "messages"."status" is not null;--> statement-breakpoint
 CREATE INDEX "messages_handled_at_index" ON "messages" USING btree ("institute_id","handled_at") WHERE "messages"."handled_at" is not null;--> statement-breakpoint
-CREATE INDEX "messages_version_index" ON "messages" USING btree ("institute_id","version");--> statement-breakpoint
+CREATE INDEX "messages_version_index" ON "messages" USING btree ("institute_id","version") WHERE "messages"."version" is not null;--> statement-breakpoint
 CREATE INDEX "messages_emails_to_send" ON "messages" USING btree ("send_after") WHERE "messages"."channel" = 'email' and "messages"."status" = 'queued';--> statement-breakpoint
-CREATE INDEX "posts_created_at_index" ON "posts" USING btree ("institute_id","created_at");--> statement-breakpoint
-CREATE INDEX "posts_due_date_index" ON "posts" USING btree ("institute_id","due_date");--> statement-breakpoint
-CREATE INDEX "posts_version_index" ON "posts" USING btree ("institute_id","version");--> statement-breakpoint
-CREATE INDEX "enrolments_batch_id_index" ON "enrolments" USING btree ("institute_id","batch_id");--> statement-breakpoint
-CREATE INDEX "enrolments_version_index" ON "enrolments" USING btree ("institute_id","version");--> statement-breakpoint
-CREATE INDEX "enrolments_next_bill_month_index" ON "enrolments" USING btree ("institute_id","next_bill_month");--> statement-breakpoint
-CREATE INDEX "students_version_index" ON "students" USING btree ("institute_id","version");--> statement-breakpoint
-CREATE INDEX "tombstones_version_index" ON "tombstones" USING btree ("institute_id","version");
+CREATE INDEX "posts_created_at_index" ON "posts" USING btree ("institute_id","created_at") WHERE "posts"."created_at" is not null;--> statement-breakpoint
+CREATE INDEX "posts_due_date_index" ON "posts" USING btree ("institute_id","due_date") WHERE "posts"."due_date" is not null;--> statement-breakpoint
+CREATE INDEX "posts_version_index" ON "posts" USING btree ("institute_id","version") WHERE "posts"."version" is not null;--> statement-breakpoint
+CREATE INDEX "enrolments_batch_id_index" ON "enrolments" USING btree ("institute_id","batch_id") WHERE "enrolments"."batch_id" is not null;--> statement-breakpoint
+CREATE INDEX "enrolments_version_index" ON "enrolments" USING btree ("institute_id","version") WHERE "enrolments"."version" is not null;--> statement-breakpoint
+CREATE INDEX "enrolments_next_bill_month_index" ON "enrolments" USING btree ("institute_id","next_bill_month") WHERE "enrolments"."next_bill_month" is not null;--> statement-breakpoint
+CREATE INDEX "students_version_index" ON "students" USING btree ("institute_id","version") WHERE "students"."version" is not null;--> statement-breakpoint
+CREATE INDEX "tombstones_version_index" ON "tombstones" USING btree ("institute_id","version") WHERE "tombstones"."version" is not null;

@@ -11,8 +11,8 @@ export interface Job {
   ownSlots?: number;
   /** The institutes that have this work to do now. */
   due(context: ServerContext): Promise<Id[]>;
-  /** May run twice, and in two processes at once. */
-  run(context: ServerContext, instituteId: Id): Promise<unknown>;
+  /** May run twice, and in two processes at once. Long work should break off once the server is `stopping`. */
+  run(context: ServerContext, instituteId: Id, stopping?: AbortSignal): Promise<unknown>;
   /** Whether a committed write should start it without waiting for the next minute. */
   wakesOn?(changes: Changes, context: ServerContext): boolean;
 }

@@ -15,9 +15,14 @@ export const slotsOf = (job: Job): number => job.ownSlots ?? JOBS_AT_ONCE;
 /** The queue holds a job for an institute at most once. */
 export const jobKeyOf = (job: Job, instituteId: Id): string => `${job.name}:${instituteId}`;
 
-export async function runJob(context: ServerContext, job: Job, instituteId: Id): Promise<void> {
+export async function runJob(
+  context: ServerContext,
+  job: Job,
+  instituteId: Id,
+  stopping?: AbortSignal,
+): Promise<void> {
   try {
-    await job.run(context, instituteId);
+    await job.run(context, instituteId, stopping);
   } catch (error) {
     const deletedMeanwhile = error instanceof Refusal && error.problem.code === 'noInstitute';
     if (!deletedMeanwhile) throw error;

@@ -31,6 +31,7 @@ export async function startWorker(
   const pgPool = createPool(databaseUrl, logger, Math.max(...JOBS.map(slotsOf)));
   const options = { pgPool, logger: workerLogger(logger), pollInterval: POLL_MS };
   const queue = await makeWorkerUtils(options);
+  const stopping = new AbortController();
 
   // The worker would store and log a thrown error's message. The next sweep is the retry.
   const logFailure = (job: string, work: Promise<unknown>) =>
@@ -67,12 +68,11 @@ export async function startWorker(
   const taskOf =
     (job: Job): Task =>
     (payload) =>
-      logFailure(job.name, runJob(context, job, jobPayload.parse(payload).instituteId));
+      logFailure(job.name, runJob(context, job, jobPayload.parse(payload).instituteId, stopping.signal));
 
   const tasksOf = (jobs: Job[]) => Object.fromEntries(jobs.map((job) => [job.name, taskOf(job)]));
 
   const [apart, together] = partition(JOBS, (job) => job.ownSlots !== undefined);
-  const stopping = new AbortController();
   const runners = [
     {
       concurrency: JOBS_AT_ONCE,

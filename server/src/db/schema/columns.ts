@@ -1,5 +1,5 @@
 import type { Instant } from '@takhti/domain';
-import { getTableColumns, getTableName, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName, isNotNull, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import {
   bigint,
@@ -43,8 +43,14 @@ const nameFor = ({ table }: PgColumn, columns: PgColumn[], suffix: string) =>
 export const keyOf = ({ instituteId }: Scoped, ...columns: PgColumn[]) =>
   primaryKey({ name: nameFor(instituteId, [], 'pk'), columns: [instituteId, ...columns] });
 
-export const indexOn = ({ instituteId }: Scoped, ...columns: ExtraConfigColumn[]) =>
-  index(nameFor(instituteId, columns, 'index')).on(instituteId, ...columns);
+/**
+ * The condition keeps the index for queries that name its column. With stale statistics the planner would also
+ * take it to look up an id, and read the whole institute for each one.
+ */
+export const indexOn = ({ instituteId }: Scoped, first: ExtraConfigColumn, ...rest: ExtraConfigColumn[]) =>
+  index(nameFor(instituteId, [first, ...rest], 'index'))
+    .on(instituteId, first, ...rest)
+    .where(isNotNull(first));
 
 export const refers = ({ instituteId }: Scoped, column: PgColumn, to: Scoped<PgColumn> & { id: PgColumn }) =>
   foreignKey({

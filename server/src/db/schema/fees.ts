@@ -6,7 +6,7 @@ import {
   type Reduction,
   type Signature,
 } from '@takhti/domain';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -16,7 +16,7 @@ import {
   json,
   pgTable,
   text,
-  unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { indexOn, instant, keyOf, listed, money, refers, synced } from './columns';
@@ -99,7 +99,7 @@ export const payments = pgTable(
     keyOf(t, t.id),
     refers(t, t.studentId, students),
     refers(t, t.createdBy, members),
-    unique('payments_receipt_no_once').on(t.instituteId, t.receiptNo),
+    uniqueIndex('payments_receipt_no_once').on(t.instituteId, t.receiptNo).where(isNotNull(t.receiptNo)),
     indexOn(t, t.studentId),
     indexOn(t, t.date),
     indexOn(t, t.createdAt),

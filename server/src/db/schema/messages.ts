@@ -74,7 +74,7 @@ export const messages = pgTable(
     indexOn(t, t.studentId, t.status),
     indexOn(t, t.sourceId),
     indexOn(t, t.status),
-    indexOn(t, t.handledAt).where(sql`${t.handledAt} is not null`),
+    indexOn(t, t.handledAt),
     indexOn(t, t.version),
     index('messages_emails_to_send')
       .on(t.sendAfter)
