@@ -1,7 +1,7 @@
-import { build } from 'esbuild';
 import { cp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { bundle } from './bundle';
 
 const here = (path: string) => join(import.meta.dirname, path);
 
@@ -15,21 +15,7 @@ const { out, web } = parseArgs({
 for (const part of ['server', 'migrations', 'web'])
   await rm(join(out, part), { recursive: true, force: true });
 
-// Libraries go into the bundle too, so the folder runs anywhere with Node alone.
-await build({
-  entryPoints: [here('src/main.ts'), here('src/skipReceipts.ts')],
-  outdir: join(out, 'server'),
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  format: 'esm',
-  // Optional parts of pg and of graphile-worker's config loader, which are never loaded.
-  external: ['pg-native', 'typescript'],
-  banner: {
-    js: `import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);`,
-  },
-  logLevel: 'warning',
-});
+await bundle([here('src/main.ts'), here('src/skipReceipts.ts')], join(out, 'server'));
 await cp(here('migrations'), join(out, 'migrations'), { recursive: true });
 await cp(web, join(out, 'web'), { recursive: true });
 await writeFile(join(out, 'server/package.json'), JSON.stringify({ type: 'module' }));

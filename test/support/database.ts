@@ -70,10 +70,10 @@ export async function copyDatabase(template: string): Promise<TestDatabase> {
 }
 
 /** Named after the migrations, and only once they are all in, so that runs can share a PostgreSQL. */
-function migratedTemplate(): Promise<string> {
+function migratedTemplate(key = '', fill?: (url: string) => Promise<void>): Promise<string> {
   const files = readdirSync(MIGRATIONS).filter((file) => file.endsWith('.sql'));
   const contents = [...files, 'meta/_journal.json'].map((file) => readFileSync(new URL(file, MIGRATIONS)));
-  const name = `takhti_template_${hash('sha256', Buffer.concat(contents)).slice(0, 12)}`;
+  const name = `takhti_template_${hash('sha256', Buffer.concat([...contents, Buffer.from(key)])).slice(0, 12)}`;
   return connectedTo('postgres', async (admin) => {
     await admin.query('select pg_advisory_lock(hashtext($1))', [name]);
     const { rowCount } = await admin.query('select from pg_database where datname = $1', [name]);
@@ -83,6 +83,7 @@ function migratedTemplate(): Promise<string> {
       const logger = createLogger('silent');
       const pool = createPool(draft.url, logger);
       await migrate(pool, logger).finally(() => pool.end());
+      await fill?.(draft.url);
       await admin.query(`alter database ${draft.name} rename to ${name}`);
     } finally {
       await draft.drop();
@@ -96,3 +97,9 @@ let template: Promise<string> | undefined;
 /** A migrated, empty database on the PostgreSQL that DATABASE_URL names. */
 export const createDatabase = async (): Promise<TestDatabase> =>
   copyDatabase(await (template ??= migratedTemplate()));
+
+/** A copy of a database that `fill` is run on once for each `key`. It must close its connections. */
+export const createFilledDatabase = async (
+  key: string,
+  fill: (url: string) => Promise<void>,
+): Promise<TestDatabase> => copyDatabase(await migratedTemplate(key, fill));
