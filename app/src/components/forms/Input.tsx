@@ -1,5 +1,13 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  Platform,
+  TextInput,
+  View,
+  type FocusEvent,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { fontFamily, makeStyles, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -29,10 +37,21 @@ export interface InputProps extends TextInputProps, WellProps {
 }
 
 /** A bare text box, bound to no form. Give it an `aria-label`. */
-export function Input({ icon, invalid, prefix, suffix, trailing, large, frameStyle, ...input }: InputProps) {
+export function Input(props: InputProps) {
+  const { icon, invalid, prefix, suffix, trailing, large, frameStyle, selectTextOnFocus, ref, ...input } =
+    props;
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current as TextInput, []);
+
+  // TextInput's own selectTextOnFocus acts a moment late, and can swallow the first digit typed.
+  const selectAll = (event: FocusEvent) =>
+    Platform.OS === 'web'
+      ? (event.target as unknown as HTMLInputElement).select()
+      : box.current?.setSelection(0, input.value?.length ?? 0);
+
   return (
     <View style={[useWell({ invalid, focused }), !!trailing && styles.withTrailing, frameStyle]}>
       {icon && <Icon name={icon} size={19} />}
@@ -47,7 +66,9 @@ export function Input({ icon, invalid, prefix, suffix, trailing, large, frameSty
         keyboardAppearance={dark ? 'dark' : 'light'}
         aria-invalid={invalid}
         {...input}
+        ref={box}
         onFocus={(event) => {
+          if (selectTextOnFocus) selectAll(event);
           setFocused(true);
           input.onFocus?.(event);
         }}
