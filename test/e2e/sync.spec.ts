@@ -48,6 +48,7 @@ test('a 401 signs out, and the work goes when its user is back', async ({ page, 
   await saveOffline(app, owner, batchId);
   await sql('delete from session_tokens');
   await app.goOnline();
+  await expect(shown(page, 'You were signed out')).toBeVisible();
   await button(page, 'Sign in as the owner').click();
   await expect.poll(() => sql('select absent from sessions')).toEqual([{ absent: 1 }]);
 });

@@ -8,7 +8,11 @@ interface Reply {
 }
 
 /** Stands between a request and the API. It may call `deliver`, throw, or answer by itself. */
-export type Mishap = (deliver: () => Reply, request: FakeRequest) => Reply | Promise<Reply>;
+export type Mishap = (
+  deliver: () => Reply,
+  request: FakeRequest,
+  progress: () => void,
+) => Reply | Promise<Reply>;
 
 export const loseReply: Mishap = (deliver) => {
   deliver();
@@ -35,7 +39,10 @@ export class FakeLine {
     };
     this.requests.push(request);
     const deliver = () => this.api.answer(request);
-    const { status, body } = await (this.mishaps.shift()?.(deliver, request) ?? deliver());
+    const progress = () => config.onDownloadProgress({});
+    const givenUp = new Promise((_, reject) => config.signal.addEventListener('abort', reject));
+    const carry = async () => this.mishaps.shift()?.(deliver, request, progress) ?? deliver();
+    const { status, body } = await Promise.race([carry(), givenUp]);
     const isPage = typeof body === 'string';
     const headers = { 'content-type': isPage ? 'text/html' : 'application/json' };
     return { status, statusText: '', headers, config, data: isPage ? body : JSON.stringify(body) };

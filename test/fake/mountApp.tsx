@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { Button } from 'react-native';
 import { App } from '../../app/src/App';
@@ -11,7 +11,14 @@ import { FakeLine } from './fakeLine';
 
 export { FakeApi, OWNER } from './fakeApi';
 
-const SLOW_START = { timeout: 30_000 };
+// Drawing the whole app can outlast the default second on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Waits for a button, presses it, and lets a save that it starts finish. */
+export async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
 
 /** Renders the whole app under jest against a fake API, signs in and waits for Home. */
 export async function mountApp(
@@ -29,11 +36,9 @@ export async function mountApp(
     documents,
     ...overrides,
   };
-  const home = () => screen.findByRole('tab', { name: 'Home' }, SLOW_START);
+  const home = () => screen.findByRole('tab', { name: 'Home' });
 
-  async function signIn() {
-    fireEvent.press(await screen.findByRole('button', { name: /Continue with Google/i }, SLOW_START));
-  }
+  const signIn = () => press(/Continue with Google/i);
 
   render(<App services={services} />);
   await signIn();

@@ -68,7 +68,7 @@ export class Line {
   ) {}
 
   async deliver(config) {
-    const response = await http(config);
+    const response = await http({ ...config, signal: undefined });
     if (response.status >= 500) this.world.crashes.push(`${config.method} ${config.url}`);
     for (const [command, verdict] of judged(config, response)) {
       if (!this.world.arrivals.has(command.id))

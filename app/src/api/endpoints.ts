@@ -11,7 +11,7 @@ import type {
   Verdict,
 } from '@takhti/domain';
 import type { z } from 'zod';
-import { ApiFailure, LONG_TIMEOUT_MS, type Api } from './http';
+import { ApiFailure, type Api } from './http';
 
 export type NewInstitute = z.input<typeof newInstituteForm>;
 
@@ -34,22 +34,11 @@ export const endpointsOf = (api: Api) => ({
   history: async (query: HistoryQuery) =>
     (await having('rows', api.get<{ rows: Rows }>('/history', query))).rows,
 
-  /** `patient` allows for a reply that may be a whole working set. */
-  pull: (since: string | undefined, patient = !since) =>
-    having('cursor', api.request<PullReply>({ url: '/sync', params: { since }, ...timeoutFor(patient) })),
+  pull: (since?: string) => having('cursor', api.get<PullReply>('/sync', { since })),
 
   /** Writes name their institute, as the user may have joined another one on a second phone. */
-  push: (institute: Id, commands: Command[], since: string | undefined, patient = !since) =>
-    having(
-      'verdicts',
-      api.request<PushReply>({
-        method: 'post',
-        url: '/sync',
-        params: { institute },
-        data: { since, commands },
-        ...timeoutFor(patient),
-      }),
-    ),
+  push: (institute: Id, commands: Command[], since?: string) =>
+    having('verdicts', api.post<PushReply>('/sync', { since, commands }, { institute })),
 
   async pay(institute: Id, { id, at, payload }: Command<'payment.record'>): Promise<Verdict> {
     try {
@@ -63,5 +52,3 @@ export const endpointsOf = (api: Api) => ({
 });
 
 export type Endpoints = ReturnType<typeof endpointsOf>;
-
-const timeoutFor = (patient: boolean) => (patient ? { timeout: LONG_TIMEOUT_MS } : {});

@@ -1,8 +1,9 @@
 import { isProblemCode, Refusal, type ErrorReply, type Problem, type ProblemCode } from '@takhti/domain';
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { debounce } from 'es-toolkit';
 
 const TIMEOUT_MS = 20_000;
-/** For a whole working set or a spreadsheet, over a poor connection. */
+/** For work that takes the server long, such as a spreadsheet. */
 export const LONG_TIMEOUT_MS = 180_000;
 
 export interface ApiOptions {
@@ -56,15 +57,22 @@ export class ApiFailure extends Refusal {
 export function createApi({ baseURL, adapter, token, onProblem }: ApiOptions) {
   const http = axios.create({
     baseURL,
-    timeout: TIMEOUT_MS,
     validateStatus: null,
     ...(adapter && { adapter }),
   });
 
-  async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+  /** `timeout` limits silence, not the whole exchange, so that a large reply gets through a slow connection. */
+  async function request<Reply>({ timeout = TIMEOUT_MS, ...config }: AxiosRequestConfig): Promise<Reply> {
     const bearer = token();
     const headers = bearer ? { Authorization: `Bearer ${bearer}` } : {};
-    const response = await http.request<Reply>({ ...config, headers }).catch(() => undefined);
+    const stop = new AbortController();
+    const { signal } = stop;
+    const heard = debounce(() => stop.abort(), timeout, { signal });
+    heard();
+    const response = await http
+      .request<Reply>({ ...config, headers, signal, onUploadProgress: heard, onDownloadProgress: heard })
+      .catch(() => undefined);
+    stop.abort();
     if (response && isAnswer(response)) return response.data;
     const failure = new ApiFailure(response);
     await onProblem(failure.problem, bearer);

@@ -2,26 +2,30 @@ import { refuse, type Account } from '@takhti/domain';
 import { attempt, type NewInstitute } from '../api';
 import { accountLearnt, signedOut } from './actions';
 import type { Parts } from './parts';
+import { drafts } from './slices';
 
 export function createAccount({ store, server, outbox, checkpoint }: Parts) {
   async function learn(ask: () => Promise<Account>): Promise<Account> {
-    const { token } = store.getState().session;
+    const { token, member } = store.getState().session;
     const account = await ask();
     if (!token || token !== store.getState().session.token) refuse('signedOut');
     store.dispatch(accountLearnt({ ...account, token }));
+    if (member && member.id !== account.member?.id) store.dispatch(drafts.actions.abandoned(member.id));
     await checkpoint();
     return account;
   }
 
   /** Drops the token and the cache. The outbox stays in storage for the same user's return. */
-  async function forget() {
-    store.dispatch(signedOut());
+  async function forget(cause = { byServer: false }) {
+    store.dispatch(signedOut(cause));
     await checkpoint();
   }
 
   async function destroy(request: () => Promise<unknown>) {
     const { items } = store.getState().outbox;
+    const { member } = store.getState().session;
     await request();
+    if (member) store.dispatch(drafts.actions.abandoned(member.id));
     await attempt(() => outbox.remove(items));
     await forget();
   }

@@ -32,7 +32,7 @@ export async function openClient(ports: Ports) {
     token: () => store.getState().session.token,
     async onProblem({ code }, token) {
       if (!token || token !== store.getState().session.token) return;
-      if (code === 'signedOut') await forget();
+      if (code === 'signedOut') await forget({ byServer: true });
       if (code === 'noInstitute') await account.refresh();
     },
   });

@@ -243,6 +243,22 @@ describe('left to itself, the app', () => {
     expect(phone.unsynced).toBe(0);
   });
 
+  test('gives up on a silent server, and waits for a slow one', async () => {
+    const { line, phone } = await running();
+    const pause = () => new Promise((resolve) => setTimeout(resolve, 15_000));
+    const trickle = (deliver, _, progress) =>
+      pause().then(progress).then(pause).then(progress).then(pause).then(deliver);
+    for (const [mishap, seconds, ok] of [
+      [trickle, 45, true],
+      [() => new Promise(() => {}), 20, false],
+    ]) {
+      line.mishaps.push(mishap);
+      const result = phone.client.sync();
+      await jest.advanceTimersByTimeAsync(seconds * 1000);
+      expect(await result).toMatchObject({ ok });
+    }
+  });
+
   test('turns the day at midnight in India, offline too', async () => {
     const { api, line, phone } = await running();
     line.connected = false;

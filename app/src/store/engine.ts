@@ -45,8 +45,6 @@ function converse({ store, server, outbox, clock }: Parts) {
   if (!member) refuse('noInstitute');
   const { instituteId } = member;
   const cursor = () => selectCursor(store.getState());
-  // A reply that keeps timing out may simply be large, as after weeks offline.
-  const patient = () => !cursor() || store.getState().status.failures % 4 === 3;
 
   const requireSameSession = () => {
     const { session } = store.getState();
@@ -86,7 +84,7 @@ function converse({ store, server, outbox, clock }: Parts) {
 
   const pull = async (since: string | undefined) => {
     requireSameSession();
-    return server.pull(since, !since || patient());
+    return server.pull(since);
   };
 
   const push = async (commands: Command[], sent?: OutboxItem[]): Promise<Verdict[]> => {
@@ -95,7 +93,7 @@ function converse({ store, server, outbox, clock }: Parts) {
     const { verdicts, ...reply } =
       commands.length === 1 && first?.type === 'payment.record'
         ? { verdicts: [await server.pay(instituteId, first)], ...(await pull(cursor())) }
-        : await server.push(instituteId, commands, cursor(), patient());
+        : await server.push(instituteId, commands, cursor());
     if (!verdicts.some(({ id }) => id === first?.id)) refuse('serverFault');
     await takeIn(reply, verdicts, sent);
     return verdicts;

@@ -52,6 +52,7 @@ export const device = createSlice({
   extraReducers: (on) => on.addCase(accountLearnt, (state) => ({ ...state, used: true })),
 });
 
+/** A draft's key starts with its member's id. */
 export const drafts = createSlice({
   name: 'drafts',
   initialState: { byKey: {} as Record<string, { value: unknown; at: Instant }> },
@@ -68,6 +69,9 @@ export const drafts = createSlice({
     cleared({ byKey }, { payload: key }: PayloadAction<string>) {
       delete byKey[key];
     },
+    abandoned({ byKey }, { payload: memberId }: PayloadAction<string>) {
+      for (const key of Object.keys(byKey)) if (key.startsWith(memberId)) delete byKey[key];
+    },
   },
 });
 
@@ -79,11 +83,18 @@ export interface StatusState {
   problem: Problem | null;
   /** How many syncs have failed in a row. */
   failures: number;
+  signedOutByServer: boolean;
 }
 
 export const status = createSlice({
   name: 'status',
-  initialState: { now: 0, syncing: false, problem: null, failures: 0 } as StatusState,
+  initialState: {
+    now: 0,
+    syncing: false,
+    problem: null,
+    failures: 0,
+    signedOutByServer: false,
+  } as StatusState,
   reducers: {
     ticked: (state, { payload: now }: PayloadAction<Instant>) => ({ ...state, now }),
     syncBegan: (state) => ({ ...state, syncing: true }),
@@ -97,5 +108,6 @@ export const status = createSlice({
   extraReducers: (on) =>
     on
       .addCase(synced, (state, { payload }) => ({ ...state, now: payload.serverTime }))
+      .addCase(signedOut, (state, { payload }) => ({ ...state, signedOutByServer: payload.byServer }))
       .addCase(accountLearnt, (state) => ({ ...state, problem: null, failures: 0 })),
 });

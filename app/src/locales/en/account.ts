@@ -4,6 +4,7 @@ export const account = {
     title: 'Sign in',
     tagline: 'Attendance, fees and messages to parents, all in one place.',
     hint: 'For owners and tutors. Parents and students need no account.',
+    expired: 'You were signed out. Anything unsynced is kept until you sign in with the same account.',
     worksOffline: 'Once you are in, it works without a signal.',
     language: 'Language',
     useDark: 'Use the dark theme',

@@ -1,10 +1,12 @@
 import type { Problem } from '@takhti/domain';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Card, Icon, Notice, Row, Screen, Stack, Text } from '../../components';
 import { useServices, useSession } from '../../hooks';
 import { useProblemText } from '../../locales';
 import type { SignInError } from '../../services/types';
+import type { State } from '../../store';
 import { makeStyles } from '../../theme';
 import { AppearanceSwitches } from './AppearanceSwitches';
 import { WelcomeArt } from './WelcomeArt';
@@ -15,6 +17,7 @@ export function SignInScreen() {
   const problemText = useProblemText();
   const { SignIn } = useServices();
   const { signIn } = useSession();
+  const expired = useSelector((state: State) => state.status.signedOutByServer);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Problem | Exclude<SignInError, 'cancelled'>>();
 
@@ -51,6 +54,7 @@ export function SignInScreen() {
             <Text variant="title">{t('signIn.title')}</Text>
             <Text variant="caption">{t('signIn.hint')}</Text>
           </Stack>
+          {expired && <Notice message={t('signIn.expired')} />}
           <SignIn busy={busy} onToken={onToken} onError={onError} />
           {failure && (
             <Notice
