@@ -122,12 +122,12 @@ test('forgotten sheets on Home are filled in, told or not, or called off', async
   const { meera } = await physics(owner);
   await setClock('2026-11-24');
   await app.open(owner);
-  await button(page, 'No class: Physics XI, Mon, 23 Nov').click();
+  await button(page, 'Call off: Physics XI, Mon, 23 Nov').click();
   await button(page, /^16 Nov Physics XI/).click();
   await button(page, 'Tara Rao, Present').click();
   await button(page, 'Save attendance').click();
   await button(page, 'Save without telling').click();
-  await expect(button(page, /^No class:/)).toHaveCount(1);
+  await expect(button(page, /^Call off:/)).toHaveCount(1);
 
   await button(page, /^18 Nov Physics XI/).click();
   await button(page, 'Meera Nair, Present').click();

@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy, sortBy } from 'es-toolkit';
 import { Draft, read, SERVER_ACTOR, type Actor, type Book, type Day, type Id } from '../core';
 import { updateAlerts } from '../messages/alerts';
 import { isWaiting } from '../messages/queueing';
@@ -37,7 +37,8 @@ export function studentsOnSheet(book: Book, { batchId, date, marks }: Session): 
  */
 export function sheetLines(book: Book, session: Session, today: Day): SheetLine[] {
   const unmarked = session.date < today && heldOf(session) ? null : 'present';
-  const students = studentsOnSheet(book, session).sort(byName);
+  // By id first, so that namesakes stand in the same order on every phone.
+  const students = sortBy(studentsOnSheet(book, session), ['id']).sort(byName);
   const bearers = countBy(students, ({ name }) => nameKey(name));
   return students.map((student) => ({
     student,

@@ -47,10 +47,9 @@ export function ForgottenRow({
       onPress={() => stack.navigate('AttendanceSheet', ref)}
       actions={
         <Button
-          label={t('forgotten.noClass')}
-          aria-label={t('forgotten.noClassOf', names)}
+          label={t('forgotten.callOff')}
+          aria-label={t('forgotten.callOffOf', names)}
           variant="secondary"
-          tone="neutral"
           small
           onPress={dismiss}
         />

@@ -31,7 +31,7 @@ export function DayTile({ day, tone }: { day: Day; tone: Tone }) {
 
 const useStyles = makeStyles(({ radius, space }) => ({
   tile: {
-    minWidth: 52,
+    minWidth: 56,
     minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',

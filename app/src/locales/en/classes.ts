@@ -53,8 +53,8 @@ export const classes = {
   forgotten: {
     title: 'Forgotten sheets',
     subtitle: 'Unmarked in the last {{count}} days',
-    noClass: 'No class',
-    noClassOf: 'No class: {{batch}}, {{date}}',
+    callOff: 'Call off',
+    callOffOf: 'Call off: {{batch}}, {{date}}',
     dismissed: '{{batch}}, {{date}}: cancelled',
     none: 'Every class is marked',
     noneMessage: 'A class that nobody marks will show here the next day.',

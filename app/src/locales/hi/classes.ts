@@ -55,8 +55,8 @@ export const classes: typeof en = {
   forgotten: {
     title: 'छूटी हुई हाज़िरी',
     subtitle: 'पिछले {{count}} दिनों की',
-    noClass: 'नहीं हुई',
-    noClassOf: 'नहीं हुई: {{batch}}, {{date}}',
+    callOff: 'रद्द करें',
+    callOffOf: 'रद्द करें: {{batch}}, {{date}}',
     dismissed: '{{batch}}, {{date}}: रद्द',
     none: 'हर क्लास की हाज़िरी लगी है',
     noneMessage: 'जिस क्लास की हाज़िरी छूटेगी, वह अगले दिन यहाँ दिखेगी।',

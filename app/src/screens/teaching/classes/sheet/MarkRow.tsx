@@ -23,9 +23,7 @@ const Person = memo(function Person({ line: { student, sharesName } }: { line: S
     <>
       <Avatar name={student.name} size={40} />
       <View style={styles.name}>
-        <Text variant="subheading" numberOfLines={2}>
-          {student.name}
-        </Text>
+        <Text variant="subheading">{student.name}</Text>
         {sharesName && <Text variant="caption">{parentOf(student)}</Text>}
       </View>
     </>

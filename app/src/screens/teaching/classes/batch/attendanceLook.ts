@@ -1,1 +1,0 @@
-export { attendanceTone, percentText } from '../../../../components/reports/percent';
