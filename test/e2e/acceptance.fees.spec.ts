@@ -8,10 +8,11 @@ test('4. Pro-rated fee', async ({ page, app, owner, setClock }) => {
   await ishaan(owner, '2026-11-16');
   await setClock('2026-11-16');
   await app.open(owner, 'fees');
-  await expect(shown(page, '1 enrolment is not billed for this month yet')).toBeVisible();
+  expect(await storedDues(owner)).toEqual([]);
 
   await button(page, 'Generate dues').click();
 
+  await expect(shown(page, 'Dues are up to date')).toBeVisible();
   await expectFigures(page, { Expected: '₹1,000', Pending: '₹1,000' });
   await expect(shown(page, 'Payable on joining')).toBeVisible();
   expect(await storedDues(owner)).toEqual(['2026-11 Physics XI 1000.00 pending']);

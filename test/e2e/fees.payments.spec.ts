@@ -30,8 +30,8 @@ test('offline, a payment changes every figure at once and gets its number later'
   await expect(field(page, 'Amount')).toHaveValue('2700');
   await field(page, 'Amount').fill('1000');
   await expect(page.getByRole('listitem')).toHaveText([
-    /Oct 2026Cleared₹700$/,
-    /Nov 2026₹1,700 still due₹300$/,
+    /Oct 2026In full₹700$/,
+    /Nov 2026₹1,700 will remain₹300$/,
   ]);
   await button(page, 'Record ₹1,000').click();
   await expect(shown(page, 'Pending number')).toBeVisible();

@@ -31,12 +31,14 @@ const BASE_CSS = `
     font-size: 1.6em; font-weight: 700; border: 1.5pt solid black; border-radius: .55em; }
 `;
 
+const keepPhoneWhole = (text: string) => text.replace(/(\d{5}) (\d{5})/, '$1\u00a0$2');
+
 export const letterhead = (institute: string, contact: string): Html =>
   html`<header class="letterhead">
     <div class="monogram" aria-hidden="true">${[...institute][0]?.toUpperCase()}</div>
     <div>
       <h1>${institute}</h1>
-      <p class="muted">${contact}</p>
+      <p class="muted">${keepPhoneWhole(contact)}</p>
     </div>
   </header>`;
 

@@ -20,6 +20,7 @@ export interface ReceiptFacts {
 }
 
 const CSS = `
+  main { padding: 0 1pt; }
   .receipt { position: relative; display: flex; flex-direction: column; gap: 1.1em; padding: 1.6em; border: 1pt solid black; border-radius: 1em; }
   @media print { .single { font-size: 13pt; } }
   .two-up { display: flex; gap: 5mm; padding-top: 1em; font-size: 8pt; }

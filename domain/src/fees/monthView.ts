@@ -67,11 +67,3 @@ export function debtorsOf(book: Book, month: Month): Debtor[] {
   }
   return [...byDay.keys()].sort().flatMap((day) => byDay.get(day) ?? []);
 }
-
-/** Enrolments that the monthly job has not reached, as after downtime or on a phone that is offline. */
-export function countUnbilled(book: Book, month: Month): number {
-  let count = 0;
-  for (const { nextBillMonth } of book.enrolments.values())
-    if (nextBillMonth && nextBillMonth <= month) count++;
-  return count;
-}

@@ -1,7 +1,7 @@
 import type { Money } from '../core';
 
-// UPI apps refuse a note that is much longer.
-const NOTE_LENGTH = 50;
+// A longer note, above all in Devanagari, makes the code too dense for a cheap camera.
+const NOTE_LENGTH = 20;
 
 // Some apps do not decode %40 in an address, and an @ is legal in a query.
 const encode = (text: string) => encodeURIComponent(text).replaceAll('%40', '@');

@@ -5,7 +5,7 @@ import { useFormat } from '../../locales';
 import { dueName } from './names';
 
 /** What a payment clears, and what it leaves. */
-export function Allocations({ allocations }: { allocations: Allocation[] }) {
+export function Allocations({ allocations, unsaved }: { allocations: Allocation[]; unsaved?: boolean }) {
   const { t } = useTranslation('fees');
   const format = useFormat();
   return (
@@ -19,7 +19,11 @@ export function Allocations({ allocations }: { allocations: Allocation[] }) {
             <Stack gap={0} grow>
               <Text color="heading">{dueName(due, format.language)}</Text>
               <Text variant="caption" color={tone}>
-                {cleared ? t('payment.cleared') : t('payment.stillDue', { amount: format.money(remaining) })}
+                {cleared
+                  ? t(unsaved ? 'payment.inFull' : 'payment.cleared')
+                  : t(unsaved ? 'payment.willRemain' : 'payment.stillDue', {
+                      amount: format.money(remaining),
+                    })}
               </Text>
             </Stack>
             <Text weight="bold" color="heading">

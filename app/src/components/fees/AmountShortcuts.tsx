@@ -1,4 +1,4 @@
-import { NO_MONEY, remainingOfAll, shareOf, type Due, type Money } from '@takhti/domain';
+import { exceeds, LIMITS, NO_MONEY, remainingOfAll, shareOf, type Due, type Money } from '@takhti/domain';
 import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '..';
@@ -21,7 +21,7 @@ export function AmountShortcuts({ dues, usual, ...choice }: AmountShortcutsProps
     ['half', shareOf(usual, 1, 2)],
   ] as const;
   const options = uniqBy(shortcuts, ([, amount]) => amount)
-    .filter(([, amount]) => amount !== NO_MONEY)
+    .filter(([, amount]) => amount !== NO_MONEY && !exceeds(amount, LIMITS.payment))
     .map(([name, value]) => ({ value, label: t(`payment.${name}`, { amount: format.money(value) }) }));
-  return <Chips label={t('payment.shortcuts')} options={options} {...choice} />;
+  return options.length > 0 && <Chips label={t('payment.shortcuts')} options={options} {...choice} />;
 }

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Button, IconButton, ListRow, Row, Stack, Text, useLayout } from '..';
 import { useFormat } from '../../locales';
 import { useStack } from '../../navigation';
-import { DueStatus } from './DueStatus';
+import { LeftPill, TimingPill } from './DuePills';
 import { dueName } from './names';
+
+const ONE_LINE_FROM = 960;
 
 interface DebtorRowProps {
   debtor: Debtor;
@@ -16,10 +18,15 @@ export function DebtorRow({ debtor: { student, dues, oldest }, today, onRemind }
   const { t } = useTranslation('fees');
   const format = useFormat();
   const stack = useStack();
-  const { wide } = useLayout();
+  const wide = useLayout().pageWidth >= ONE_LINE_FROM;
   const { id: studentId, name, archived } = student;
 
-  const tags = <DueStatus brief due={oldest} today={today} left={archived} />;
+  const tags = (
+    <Row gap="xs" wrap>
+      <TimingPill due={oldest} today={today} />
+      {archived && <LeftPill />}
+    </Row>
+  );
   const buttons = (
     <Row>
       {!archived && (

@@ -1,19 +1,25 @@
 import { openDuesOf, remainingOf, type Book, type Due, type Id } from '@takhti/domain';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group, IconButton, ListRow, Text } from '..';
 import { useToday } from '../../hooks';
 import { useFormat } from '../../locales';
 import { CorrectionSheet } from './CorrectionSheet';
-import { DueStatus } from './DueStatus';
+import { StatusPill, TimingPill } from './DuePills';
 import { dueName } from './names';
 
 export function OpenDues({ studentId, book }: { studentId: Id; book: Book }) {
   const { t } = useTranslation('fees');
-  const { money, language } = useFormat();
+  const { money, month, language } = useFormat();
   const today = useToday();
   const [adjusting, setAdjusting] = useState<Due>();
   const dues = openDuesOf(book, studentId);
+  const detailOf = (due: Due) =>
+    compact([
+      due.kind !== 'opening' && month(due.month),
+      due.status === 'partial' && t('due.paidOf', { paid: money(due.paid), amount: money(due.amount) }),
+    ]).join('\n');
   return (
     <>
       {dues.length > 0 && (
@@ -22,12 +28,8 @@ export function OpenDues({ studentId, book }: { studentId: Id; book: Book }) {
             <ListRow
               key={due.id}
               plain
-              title={dueName(due, language)}
-              subtitle={
-                due.status === 'partial'
-                  ? t('due.paidOf', { paid: money(due.paid), amount: money(due.amount) })
-                  : undefined
-              }
+              title={due.label || t('openingBalance')}
+              subtitle={detailOf(due)}
               trailing={<Text variant="subheading">{money(remainingOf(due))}</Text>}
               actions={
                 <IconButton
@@ -38,7 +40,8 @@ export function OpenDues({ studentId, book }: { studentId: Id; book: Book }) {
                 />
               }
             >
-              <DueStatus due={due} today={today} />
+              {due.status === 'partial' && <StatusPill due={due} />}
+              <TimingPill due={due} today={today} />
             </ListRow>
           ))}
         </Group>

@@ -2,7 +2,7 @@ import { PAYMENT_MODES, registerTotals, type Book, type Money, type Payment } fr
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Grid, Hero, Row, Stack, Text } from '..';
+import { Hero, Row, Stack, Text } from '..';
 import { useFormat } from '../../locales';
 import { makeStyles } from '../../theme';
 import { doerName } from './names';
@@ -39,9 +39,9 @@ export function RegisterTotals({ payments, book }: { payments: Payment[]; book: 
       {count > 0 && (
         <>
           <View style={styles.rule} />
-          <Grid wideColumns={4}>
+          <Stack gap="xs">
             {PAYMENT_MODES.map((mode) => part(mode, t(`modes.${mode}`), byMode.get(mode)))}
-          </Grid>
+          </Stack>
           <View style={styles.rule} />
           {[...byCollector].map(([id, amount]) =>
             part(id, t('receipt.takenBy', { name: doerName(book, id) }), amount),

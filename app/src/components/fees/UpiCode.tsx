@@ -28,6 +28,7 @@ export function UpiCode({ amount, note }: { amount: Money; note: string }) {
           <QRCode
             value={upiLink({ upiId, payee: name, amount, note })}
             size={184}
+            ecl="L"
             color={colors.ink}
             backgroundColor={colors.paper}
           />

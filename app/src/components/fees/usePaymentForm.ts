@@ -4,10 +4,10 @@ import {
   lesserMoney,
   LIMITS,
   monthOf,
-  NO_MONEY,
   openDuesOf,
   paymentForm,
   usualAmountOf,
+  type Book,
   type Id,
   type Month,
   type Student,
@@ -29,7 +29,10 @@ import { usePreview } from './usePreview';
 export function usePaymentForm({ id: studentId, name }: Student, correcting?: Id) {
   const { t } = useTranslation('fees');
   const format = useFormat();
-  const book = useBook();
+  const liveBook = useBook();
+  // Once it is saved, the form would otherwise slide away calling its own amount an overpayment.
+  const [bookAtSave, setBookAtSave] = useState<Book>();
+  const book = bookAtSave ?? liveBook;
   const today = useToday();
   const save = useSave();
   const preview = usePreview();
@@ -38,15 +41,13 @@ export function usePaymentForm({ id: studentId, name }: Student, correcting?: Id
   const refused = useAttention().items.find(({ command }) => command.id === correcting);
   const [advance, setAdvance] = useState<Month | null>(null);
 
-  /** Without an advance it still bills this month, which a phone that is offline on the 1st does not have. */
-  function accountWith(ahead: Month | null) {
-    const through = ahead ?? monthOf(today);
-    const billed = preview(book, 'dues.billAhead', { studentId, through });
+  function accountWith(through: Month | null) {
+    const billed = through ? preview(book, 'dues.billAhead', { studentId, through }) : undefined;
     const rows = new Draft(book);
-    if (billed.ok) rows.absorb(billed.changes);
+    if (billed?.ok) rows.absorb(billed.changes);
     const dues = openDuesOf(rows, studentId);
-    const usual = lesserMoney(usualAmountOf(dues, through), LIMITS.payment);
-    return { rows, dues, usual, typed: usual === NO_MONEY ? '' : asTyped(usual) };
+    const usual = usualAmountOf(dues, through ?? monthOf(today));
+    return { rows, dues, usual, typed: dues.length ? asTyped(lesserMoney(usual, LIMITS.payment)) : '' };
   }
   const account = accountWith(advance);
   const [needsAdvance] = useState(!account.dues.length);
@@ -80,8 +81,11 @@ export function usePaymentForm({ id: studentId, name }: Student, correcting?: Id
       const outcome = preview(account.rows, 'payment.record', payment);
       if (!outcome.ok) return outcome;
       if (!(await isMeant(payment))) return undefined;
+      setBookAtSave(book);
       const billed = advance && (await save('dues.billAhead', { studentId, through: advance }));
-      return billed && !billed.ok ? billed : save('payment.record', payment, { correcting });
+      const result = billed && !billed.ok ? billed : await save('payment.record', payment, { correcting });
+      if (!result.ok) setBookAtSave(undefined);
+      return result;
     },
     onSaved({ id }) {
       haptics.success();

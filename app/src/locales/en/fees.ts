@@ -67,8 +67,6 @@ export const fees = {
   },
   generate: {
     action: 'Generate dues',
-    waiting_one: '{{count}} enrolment is not billed for this month yet, so the totals leave it out.',
-    waiting_other: '{{count}} enrolments are not billed for this month yet, so the totals leave them out.',
     done: 'Dues are up to date',
   },
   rows: {
@@ -101,6 +99,8 @@ export const fees = {
     recordAnyway: 'Record another',
     correcting: 'This payment was refused',
     excess: 'Too much by',
+    inFull: 'In full',
+    willRemain: '{{amount}} will remain',
   },
   upi: {
     code: 'UPI QR code for {{amount}}',

@@ -69,8 +69,6 @@ export const fees: typeof en = {
   },
   generate: {
     action: 'फ़ीस लगाएँ',
-    waiting_one: '{{count}} दाख़िले की इस महीने की फ़ीस अभी नहीं लगी, इसलिए वह जोड़ में नहीं है।',
-    waiting_other: '{{count}} दाख़िलों की इस महीने की फ़ीस अभी नहीं लगी, इसलिए वे जोड़ में नहीं हैं।',
     done: 'अब तक की सारी फ़ीस लग चुकी है',
   },
   rows: {
@@ -103,6 +101,8 @@ export const fees: typeof en = {
     recordAnyway: 'एक और दर्ज करें',
     correcting: 'यह भुगतान दर्ज नहीं हुआ था',
     excess: 'इतना ज़्यादा',
+    inFull: 'पूरी',
+    willRemain: '{{amount}} बाक़ी रहेगा',
   },
   upi: {
     code: '{{amount}} का UPI QR कोड',

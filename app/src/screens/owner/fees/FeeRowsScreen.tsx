@@ -9,37 +9,21 @@ import {
   receiptsBetween,
   SHARE_IN,
   type Book,
-  type Due,
   type FeeFigure,
-  type Money,
   type Month,
   type Payment,
 } from '@takhti/domain';
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  EmptyState,
-  Hero,
-  List,
-  ListRow,
-  Remote,
-  Screen,
-  SectionHeading,
-  Stack,
-  Text,
-} from '../../../components';
-import { DueStatus } from '../../../components/fees/DueStatus';
+import { EmptyState, Hero, List, Remote, Screen, SectionHeading, Stack, Text } from '../../../components';
+import { DueRow, type DueLine } from '../../../components/fees/DueRow';
 import { FIGURE_TONES } from '../../../components/fees/looks';
-import { dueName } from '../../../components/fees/names';
 import { PaymentRow } from '../../../components/fees/PaymentRow';
 import { useMonthHistory } from '../../../components/fees/useMonthHistory';
 import { useToday } from '../../../hooks';
 import { useFormat } from '../../../locales';
-import { useParams, useStack } from '../../../navigation';
-
-type DueLine = { id: string; due: Due; name: string; share: Money };
+import { useParams } from '../../../navigation';
 
 function linesBehind(book: Book, month: Month, figure: FeeFigure): (DueLine | Payment)[] {
   if (figure === 'received')
@@ -47,16 +31,15 @@ function linesBehind(book: Book, month: Month, figure: FeeFigure): (DueLine | Pa
   const lines = duesBehind(book, month, figure).map((due) => ({
     id: due.id,
     due,
-    name: book.students.get(due.studentId)?.name ?? '',
+    student: book.students.get(due.studentId),
     share: SHARE_IN[figure](due),
   }));
-  return sortBy(lines, ['name', ({ due }) => due.dueDate]);
+  return sortBy(lines, [({ student }) => student?.name, ({ due }) => due.dueDate]);
 }
 
 export function FeeRowsScreen() {
   const { t } = useTranslation('fees');
   const format = useFormat();
-  const stack = useStack();
   const today = useToday();
   const params = useParams<'FeeRows'>();
   const month = monthField.safeParse(params.month).data ?? monthOf(today);
@@ -90,23 +73,7 @@ export function FeeRowsScreen() {
           </>
         }
         renderItem={({ item }) =>
-          'due' in item ? (
-            <ListRow
-              title={item.name}
-              subtitle={dueName(item.due, format.language)}
-              leading={<Avatar name={item.name} />}
-              trailing={<Text variant="subheading">{format.money(item.share)}</Text>}
-              onPress={() => stack.navigate('Ledger', { studentId: item.due.studentId })}
-            >
-              <DueStatus
-                due={item.due}
-                today={today}
-                left={book.students.get(item.due.studentId)?.archived}
-              />
-            </ListRow>
-          ) : (
-            <PaymentRow payment={item} book={book} />
-          )
+          'due' in item ? <DueRow {...item} /> : <PaymentRow payment={item} book={book} />
         }
         empty={
           <Remote compact state={history} offlineMessage={t('rows.offline')}>

@@ -9,10 +9,11 @@ import {
 } from '@takhti/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, EmptyState, List, MonthPicker, Screen, SearchBox } from '../../../components';
+import { Chips, EmptyState, MonthPicker, Screen, SearchBox, useLayout } from '../../../components';
 import { DebtorRow } from '../../../components/fees/DebtorRow';
 import { FeeActions } from '../../../components/fees/FeeActions';
 import { MonthFigures } from '../../../components/fees/MonthFigures';
+import { SummarisedList } from '../../../components/fees/SummarisedList';
 import { useRemind } from '../../../components/messages/useRemind';
 import { ExportButton } from '../../../components/transfer/ExportButton';
 import { useBook, useToday } from '../../../hooks';
@@ -25,6 +26,7 @@ export function FeesScreen() {
   const stack = useStack();
   const book = useBook();
   const today = useToday();
+  const { wide } = useLayout();
   const remind = useRemind();
   const month = monthField.safeParse(useParams<'Fees'>().month).data ?? monthOf(today);
   const [filter, setFilter] = useState<'all' | 'overdue' | 'left'>('all');
@@ -69,6 +71,7 @@ export function FeesScreen() {
   return (
     <Screen
       title={t('title')}
+      width="wide"
       scroll={false}
       actions={debtors.all.length > 0 && <ExportButton query={{ of: 'dues', month }} />}
       toolbar={
@@ -77,33 +80,34 @@ export function FeesScreen() {
         )
       }
     >
-      <List
+      <SummarisedList
         data={shown}
         keyExtractor={({ student }) => student.id}
         renderItem={({ item }) => <DebtorRow debtor={item} today={today} onRemind={remind} />}
         empty={empty}
+        summary={
+          // On a phone the matches must clear the keyboard.
+          (wide || !search) && (
+            <>
+              <MonthPicker value={month} onChange={(value) => stack.setParams({ month: value })} />
+              <MonthFigures month={month} figures={figures} />
+              <FeeActions />
+            </>
+          )
+        }
         header={
-          <>
-            {!search && (
-              <>
-                <MonthPicker value={month} onChange={(value) => stack.setParams({ month: value })} />
-                <MonthFigures month={month} figures={figures} />
-                <FeeActions book={book} onRemind={() => remind()} />
-              </>
-            )}
-            {debtors.all.length > 0 && (
-              <Chips
-                label={t('list.heading')}
-                value={filter}
-                onChange={setFilter}
-                options={[
-                  { value: 'all', label: t('list.owing'), count: debtors.all.length },
-                  { value: 'overdue', label: t('list.overdue'), count: debtors.overdue.length },
-                  { value: 'left', label: t('left'), count: debtors.left.length },
-                ]}
-              />
-            )}
-          </>
+          debtors.all.length > 0 && (
+            <Chips
+              label={t('list.heading')}
+              value={filter}
+              onChange={setFilter}
+              options={[
+                { value: 'all', label: t('list.owing'), count: debtors.all.length },
+                { value: 'overdue', label: t('list.overdue'), count: debtors.overdue.length },
+                { value: 'left', label: t('left'), count: debtors.left.length },
+              ]}
+            />
+          )
         }
       />
     </Screen>

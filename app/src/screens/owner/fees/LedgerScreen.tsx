@@ -1,12 +1,13 @@
 import { ledgerOf, NO_MONEY, outstandingOf } from '@takhti/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, List, Remote, Screen, SectionHeading } from '../../../components';
+import { Button, IconButton, Remote, Screen, SectionHeading } from '../../../components';
 import { AccountSummary } from '../../../components/fees/AccountSummary';
 import { LedgerRow } from '../../../components/fees/LedgerRow';
 import { NoLedger } from '../../../components/fees/NoLedger';
 import { OpenDues } from '../../../components/fees/OpenDues';
 import { StudentGate } from '../../../components/fees/StudentGate';
+import { SummarisedList } from '../../../components/fees/SummarisedList';
 import { useRemind } from '../../../components/messages/useRemind';
 import { useHistory } from '../../../hooks';
 import { useParams, useStack } from '../../../navigation';
@@ -30,6 +31,7 @@ export function LedgerScreen() {
         <Screen
           title={t('ledger.title')}
           subtitle={archived ? `${name} · ${t('left')}` : name}
+          width="wide"
           scroll={false}
           actions={
             !archived && (
@@ -60,15 +62,15 @@ export function LedgerScreen() {
             )
           }
         >
-          <List
+          <SummarisedList
             data={entries}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <LedgerRow entry={item} book={book} />}
-            header={
+            header={<SectionHeading title={t('ledger.history')} />}
+            summary={
               <>
                 <AccountSummary studentId={studentId} book={book} whole={!!wholeBook} />
                 <OpenDues studentId={studentId} book={book} />
-                <SectionHeading title={t('ledger.history')} />
               </>
             }
             empty={

@@ -12,6 +12,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Card,
   ChoiceField,
   DateField,
   EmptyState,
@@ -113,25 +114,27 @@ function MoveForm({
         }
         message={t('move.explain')}
       />
-      <ChoiceField
-        control={control}
-        name="batchId"
-        label={t('move.to')}
-        look="sheet"
-        options={others.map(({ id, name, monthlyFee }) => ({
-          value: id,
-          label: name,
-          hint: feeName(monthlyFee ?? NO_MONEY, format.language),
-        }))}
-      />
-      <DateField control={control} name="startDate" label={t('move.startDate')} min={enrolment.startDate} />
-      <MoneyField
-        control={control}
-        name="feeOverride"
-        label={t('ownFee.field')}
-        optional
-        hint={target && t('ownFee.hint', { amount: format.money(target.monthlyFee ?? NO_MONEY) })}
-      />
+      <Card>
+        <ChoiceField
+          control={control}
+          name="batchId"
+          label={t('move.to')}
+          look="sheet"
+          options={others.map(({ id, name, monthlyFee }) => ({
+            value: id,
+            label: name,
+            hint: feeName(monthlyFee ?? NO_MONEY, format.language),
+          }))}
+        />
+        <DateField control={control} name="startDate" label={t('move.startDate')} min={enrolment.startDate} />
+        <MoneyField
+          control={control}
+          name="feeOverride"
+          label={t('ownFee.field')}
+          optional
+          hint={target && t('ownFee.hint', { amount: format.money(target.monthlyFee ?? NO_MONEY) })}
+        />
+      </Card>
       {knowable ? (
         <EffectPreview outcome={preview(history.book, 'enrolment.move', values)} />
       ) : (

@@ -138,7 +138,7 @@ function PaymentForm({ student, correcting }: { student: Student; correcting?: s
       {!!payable && (
         <Card>
           <Text variant="capital">{t('payment.clears')}</Text>
-          <Allocations allocations={allocate(dues, payable)} />
+          <Allocations unsaved allocations={allocate(dues, payable)} />
         </Card>
       )}
       <DateField control={control} name="date" label={t('date')} max={today} />

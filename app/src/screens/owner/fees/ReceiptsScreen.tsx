@@ -8,14 +8,15 @@ import {
 } from '@takhti/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateRangePicker, EmptyState, List, Remote, Screen, SearchBox } from '../../../components';
+import { DateRangePicker, EmptyState, Remote, Screen, SearchBox } from '../../../components';
 import { PaymentRow } from '../../../components/fees/PaymentRow';
 import { RegisterTotals } from '../../../components/fees/RegisterTotals';
+import { SummarisedList } from '../../../components/fees/SummarisedList';
 import { ExportButton } from '../../../components/transfer/ExportButton';
 import { useHistory, useToday } from '../../../hooks';
 import { useParams } from '../../../navigation';
 
-const PRESETS = ['today', 'thisMonth', 'yesterday', 'last7Days', 'lastMonth', 'sinceApril'] as const;
+const PRESETS = ['today', 'yesterday', 'thisMonth', 'lastMonth', 'sinceApril'] as const;
 
 export function ReceiptsScreen() {
   const { t } = useTranslation(['fees', 'common']);
@@ -38,15 +39,16 @@ export function ReceiptsScreen() {
   return (
     <Screen
       title={t('register.title')}
+      width="wide"
       scroll={false}
       actions={receipts.length > 0 && <ExportButton query={{ of: 'receipts', ...range }} />}
       toolbar={<SearchBox value={typed} onChange={setTyped} placeholder={t('register.search')} />}
     >
-      <List
+      <SummarisedList
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PaymentRow payment={item} book={history.book} />}
-        header={
+        summary={
           <>
             <DateRangePicker
               value={range}
