@@ -90,3 +90,17 @@ test('earlier posts are fetched on request', async ({ page, app, owner, setClock
   await page.getByRole('button', { name: 'Show earlier posts' }).click();
   await expect(page.getByText('Picnic')).toBeVisible();
 });
+
+test('a cancelled class offers a ready notice', async ({ page, app, owner }) => {
+  const batchId = await owner.batch();
+  await owner.students(['Diya'], [batchId]);
+  await app.open(owner, `batches/${batchId}/schedule`);
+  for (const name of [
+    'Cancel class: Wed, 18 Nov',
+    'Cancel and tell parents',
+    'Post to 1 student',
+    'Send next',
+  ])
+    await page.getByRole('button', { name }).click();
+  expect((await app.link()).text).toMatch(/cancelled[^]*Wednesday, 18 November/);
+});

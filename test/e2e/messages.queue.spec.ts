@@ -102,6 +102,7 @@ test("a tutor's queue pulls when opened, and holds neither fees nor other batche
   await owner.do('reminders.send', { studentIds: [diya] });
 
   await page.getByRole('tab', { name: 'Messages' }).click();
+  await expect(page.getByText('1 new message to send')).toBeVisible();
   await page.getByRole('button', { name: /^Send next/ }).click();
   const { text } = await app.link();
   expect(text).toContain('Physics XI');

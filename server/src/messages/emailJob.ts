@@ -52,14 +52,17 @@ export const emailJob: Job = {
     const rows = await db.selectDistinct({ id: messages.instituteId }).from(messages).where(dueBy(clock()));
     return rows.map(({ id }) => id);
   },
-  async run(context, instituteId) {
+  async run(context, instituteId, stopping) {
     const { db, clock, mail } = context;
     if (!mail) return;
     const families = await db
       .selectDistinct({ to: messages.to })
       .from(messages)
       .where(and(eq(messages.instituteId, instituteId), dueBy(clock())));
-    for (const { to } of families) await emailFamily(context, mail, instituteId, to);
+    for (const { to } of families) {
+      if (stopping?.aborted) return;
+      await emailFamily(context, mail, instituteId, to);
+    }
   },
   wakesOn: ({ messages: changed = [] }, { clock, mail }) =>
     !!mail &&

@@ -7,8 +7,9 @@ import { mountApp } from '../../../../../test/fake/mountApp';
 const ALERT =
   'Ishaan Verma was absent from Physics XI on Wednesday, 15 April. Please let us know if all is well.\n– Sunrise Classes';
 
-const press = async (name: string | RegExp, role = 'button') =>
+async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
 
 async function openQueue(arrange = (room) => room.api.do('sheet.save', room.sheet('absent'))) {
   const room = seedClassroom();
