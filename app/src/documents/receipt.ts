@@ -4,6 +4,7 @@ import {
   formatDay,
   formatMoney,
   NO_MONEY,
+  receiptLines,
   type Language,
   type Payment,
 } from '@takhti/domain';
@@ -74,7 +75,7 @@ function receipt({ payment, collector, language }: ReceiptFacts, copy?: 'office'
         </tr>
       </thead>
       <tbody>
-        ${payment.allocations.map(
+        ${receiptLines(payment.allocations).map(
           ({ amount, remaining, ...due }) =>
             html`<tr>
               <td>${dueName(due, language)}</td>

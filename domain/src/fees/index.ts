@@ -16,6 +16,7 @@ export * from './monthTotals';
 export * from './monthView';
 export * from './payments';
 export * from './plans';
+export * from './receiptLines';
 export * from './register';
 export * from './rows';
 export * from './skips';

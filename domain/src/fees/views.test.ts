@@ -10,7 +10,10 @@ import {
   ledgerOf,
   monthFigures,
   planCommand,
+  receiptLines,
   receiptsBetween,
+  openDuesOf,
+  usualAmountOf,
   registerTotals,
   searchReceipts,
   select,
@@ -114,6 +117,29 @@ it('warns of the same student, amount and date, unless that payment is void', ()
   expect(findRepeatedPayment(desk.book, { ...again, amount: '501.00' })).toBeUndefined();
   desk.void(paymentId);
   expect(findRepeatedPayment(desk.book, again)).toBeUndefined();
+});
+
+it('puts a run of cleared months on one line of a receipt, and a part-paid month on its own', () => {
+  const desk = new FeeDesk();
+  desk.goTo('2026-04-02');
+  desk.join(desk.maths, '2026-04-01');
+  desk.billAhead('2026-06');
+  desk.do('dues.billAhead', { batchId: desk.maths, through: '2026-07' });
+  const paymentId = desk.pay(3 * 4400 + 100);
+  expect(receiptLines(desk.book.payments.get(paymentId).allocations)).toMatchObject([
+    { label: 'Physics XI', month: '2026-04', through: '2026-06', amount: '6000.00' },
+    { label: 'Maths XI', month: '2026-04', through: '2026-06', amount: '7200.00' },
+    { label: 'Maths XI', month: '2026-07', amount: '100.00', remaining: '2300.00' },
+  ]);
+});
+
+it('offers what is owed up to this month and, with that paid, the next month', () => {
+  const desk = new FeeDesk('2026-04-01', '2026-03-01');
+  const offered = () => usualAmountOf(openDuesOf(desk.book, desk.studentId), '2026-04');
+  desk.billAhead('2026-08');
+  expect(offered()).toBe('4000.00');
+  desk.pay(4500);
+  expect(offered()).toBe('1500.00');
 });
 
 it('previews what a bulk change does to what is owed', () => {

@@ -1,4 +1,4 @@
-import { NO_MONEY, type Allocation } from '@takhti/domain';
+import { NO_MONEY, receiptLines, type Allocation } from '@takhti/domain';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Stack, Text } from '..';
 import { useFormat } from '../../locales';
@@ -10,7 +10,7 @@ export function Allocations({ allocations, unsaved }: { allocations: Allocation[
   const format = useFormat();
   return (
     <Stack role="list">
-      {allocations.map(({ dueId, amount, remaining, ...due }) => {
+      {receiptLines(allocations).map(({ dueId, amount, remaining, ...due }) => {
         const cleared = remaining === NO_MONEY;
         const tone = cleared ? 'success' : 'warning';
         return (

@@ -18,7 +18,7 @@ export function MonthFigures({ month, figures }: { month: Month; figures: Record
   });
   return (
     <Stack gap="sm">
-      <Grid columns={3} gap="sm" fill>
+      <Grid columns={3} wideColumns={1} gap="sm" fill>
         <StatTile compact {...stat('expected')} />
         <StatTile compact {...stat('collected')} />
         <StatTile compact {...stat('pending')} />

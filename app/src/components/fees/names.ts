@@ -4,22 +4,26 @@ import {
   memberName,
   NO_MONEY,
   type Money,
+  type Month,
   type Book,
   type Due,
   type Id,
   type Language,
   type Payment,
 } from '@takhti/domain';
+import { uniq } from 'es-toolkit';
 import { i18n } from '../../locales';
 
 /** `Physics XI · Jan 2027`, on screens and on receipts. */
 export const dueName = (
-  { kind, label, month }: Pick<Due, 'kind' | 'label' | 'month'>,
+  { kind, label, month, through = month }: Pick<Due, 'kind' | 'label' | 'month'> & { through?: Month },
   language: Language,
 ): string =>
   kind === 'opening'
     ? i18n.t('fees:openingBalance', { lng: language })
-    : `${label} · ${formatMonth(month, language, 'short')}`;
+    : `${label} · ${uniq([month, through])
+        .map((end) => formatMonth(end, language, 'short'))
+        .join(' – ')}`;
 
 export const receiptName = ({ receiptNo, broughtForward }: Payment, language: Language): string =>
   receiptNo ??

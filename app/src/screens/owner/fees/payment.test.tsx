@@ -19,7 +19,7 @@ test('a fee taken offline with a double tap is one payment, whose PDF waits for 
 
   await waitFor(() => expect(files.shared).toHaveLength(1));
   expect(files.pdf(files.shared[0].uri).html).toMatch(/Pending number[^]*Two Thousand Rupees Only/);
-  files.closeShareSheet();
+  await screen.findByRole('button', { name: 'Share PDF', busy: false }, { timeout: 10_000 });
 
   await app.setOnline(true);
   expect(await screen.findByText('R-2026-0001')).toBeOnTheScreen();
