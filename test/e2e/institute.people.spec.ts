@@ -105,7 +105,8 @@ test('a mark above the maximum is shown on its field, and the draft outlives the
   await page.reload();
   await expect(marksOf(page, 'Tara')).toHaveValue('18.25');
   expect(await storedScores(owner)).toEqual({});
-  await marksOf(page, 'Dev').fill('15');
+  await marksOf(page, 'Dev').click();
+  await page.keyboard.type('15');
   await button(page, 'Save marks').click();
   await button(page, 'Not now').click();
   await expect.poll(() => storedScores(owner)).toEqual({ [dev]: 15, [tara]: 18.25 });

@@ -1,8 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { seedClassroom, TODAY, TUTOR } from '../../../../../test/fake/classroom';
-import { mountApp } from '../../../../../test/fake/mountApp';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+import { mountApp, press } from '../../../../../test/fake/mountApp';
 
 async function openTest() {
   await press('Tests');
