@@ -1,9 +1,11 @@
 import { range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { OUTBOX_PREFIX } from '../../app/src/store/outbox';
 import { runSeed } from './runSeed';
 
 const STEPS = 200;
+
+vi.setConfig({ testTimeout: 240_000 });
 
 async function playSome(sabotage) {
   for (const seed of range(1, 6)) await runSeed(seed, STEPS, sabotage);

@@ -1,3 +1,4 @@
+import { createLogger } from '@takhti/server/logger';
 import { mapValues } from 'es-toolkit';
 import { TestServer } from '../support/testServer';
 import {
@@ -65,7 +66,10 @@ async function check(world: World) {
  * something beforehand, to show that the checks notice.
  */
 export async function runSeed(seed: number, steps: number, sabotage?: (world: World) => unknown) {
-  const server = await TestServer.start({ day: FIRST_DAY });
+  const server = await TestServer.start({
+    day: FIRST_DAY,
+    logger: createLogger(sabotage ? 'silent' : 'error'),
+  });
   try {
     const world = await World.create(server, seed);
     await sabotage?.(world);

@@ -3,7 +3,6 @@ import { useClient } from '../store/device/ClientProvider';
 import { useShown } from './useShown';
 
 const selectEmailReady = (state: State) => state.pull.emailReady;
-const selectSyncing = (state: State) => state.status.syncing;
 
 /** Whether the last try reached the server. */
 export const useOnline = () => useShown(selectOnline);
@@ -12,22 +11,7 @@ export const usePendingIds = () => useShown(selectPendingIds);
 export const useEmailReady = () => useShown(selectEmailReady);
 /** All the messages that wait, those beyond the phone's head of the queue included. */
 export const useWaiting = () => useShown(selectWaiting);
-export const useSyncing = () => useShown(selectSyncing);
 export const useSyncNow = () => useClient().sync;
-
-/** It redraws on every sync, so a large screen takes only the part that it needs. */
-export function useSyncStatus() {
-  const pendingIds = usePendingIds();
-  return {
-    online: useOnline(),
-    syncing: useSyncing(),
-    unsynced: pendingIds.size,
-    pendingIds,
-    emailReady: useEmailReady(),
-    waiting: useWaiting(),
-    syncNow: useSyncNow(),
-  };
-}
 
 /** What the server refused or lost, oldest first. */
 export function useAttention() {

@@ -54,6 +54,7 @@ export function keepSynced({ store, sync, checkpoint, clock }: Client): () => vo
     clearTimeout(syncTimer);
     clearTimeout(clockTimer);
     checkpointSoon.cancel();
-    checkpointInLull.flush();
+    checkpointInLull.cancel();
+    void checkpoint();
   };
 }
