@@ -76,7 +76,7 @@ export const deleteTest = defineCommand({
   needs: testRows,
   run(draft, { testId }, { actor }) {
     draft.remove('tests', requireTest(draft, testId, actor).id);
-    withdrawAbout(draft, testId);
+    withdrawAbout(draft, 'report', testId);
   },
 });
 

@@ -70,7 +70,7 @@ export function openSession(draft: Draft, ref: SessionRef, { actor, at }: Contex
 export function putSession(draft: Draft, session: Session): Session {
   const counts = countMarks(Object.values(session.marks));
   const status = session.cancelledBy ? 'cancelled' : heldOf(counts) ? 'held' : 'scheduled';
-  if (status === 'cancelled') withdrawAbout(draft, session.id);
+  if (status === 'cancelled') withdrawAbout(draft, 'absence_alert', session.id);
   return draft.put('sessions', { ...session, ...counts, status });
 }
 

@@ -73,7 +73,7 @@ export const undoSheet = defineCommand({
   run(draft, { saveId, ...ref }, context) {
     const session = openSession(draft, ref, context);
     if (session.soleSaveId !== saveId) return;
-    withdrawAbout(draft, session.id);
+    withdrawAbout(draft, 'absence_alert', session.id);
     putSession(draft, { ...session, marks: {}, updatedAt: {}, markedBy: null, soleSaveId: null });
   },
 });

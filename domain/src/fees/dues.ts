@@ -67,6 +67,6 @@ export const issueDue = (draft: Draft, due: NewDue, { actor, at }: Context): Due
 export function restateDue(draft: Draft, due: Due): Due {
   const progress = due.paid === due.amount ? 'paid' : due.paid === NO_MONEY ? 'pending' : 'partial';
   const restated = draft.put('dues', { ...due, status: due.status === 'waived' ? 'waived' : progress });
-  if (!isOpen(restated)) withdrawAbout(draft, due.id);
+  if (!isOpen(restated)) withdrawAbout(draft, 'fee_reminder', due.id);
   return restated;
 }

@@ -167,6 +167,6 @@ export const voidPayment = defineCommand({
     if (payment.voided) refuse('paymentVoided');
     moveAllocations(draft, payment.allocations, subtractMoney);
     draft.put('payments', { ...payment, voided: { by: actor.memberId, at, reason } });
-    withdrawAbout(draft, paymentId);
+    withdrawAbout(draft, 'receipt', paymentId);
   },
 });

@@ -100,8 +100,8 @@ export const deletePost = defineCommand({
   payload: z.object({ postId: idField }),
   needs: postRows,
   run(draft, { postId }, { actor }) {
-    draft.remove('posts', requirePost(draft, postId, actor).id);
-    withdrawAbout(draft, postId);
+    withdrawAbout(draft, requirePost(draft, postId, actor).type, postId);
+    draft.remove('posts', postId);
   },
 });
 

@@ -97,8 +97,12 @@ export function withdraw(draft: Draft, messages: readonly Message[]): void {
     draft.put('messages', { ...message, status: 'withdrawn' });
 }
 
-export const withdrawAbout = (draft: Draft, sourceId: Id): void =>
-  withdraw(draft, draft.where('messages', 'sourceId', sourceId));
+/** A phone chooses the id of what it creates, so the id alone could also be a due's. */
+export const withdrawAbout = (draft: Draft, kind: Message['kind'], sourceId: Id): void =>
+  withdraw(
+    draft,
+    draft.where('messages', 'sourceId', sourceId).filter((message) => message.kind === kind),
+  );
 
 /** Waiting messages follow a corrected contact, and are withdrawn when there is nobody left to reach. */
 export function readdress(draft: Draft, student: Student): void {

@@ -89,3 +89,13 @@ it('does not let a clock that runs ahead win later conflicts', () => {
   institute.do('sheet.save', sheet('late'));
   expect([...institute.book.sessions.values()][0].marks).toEqual({ [studentId]: 'late' });
 });
+
+it("does not let a tutor reach a due's reminders by giving a test its id", () => {
+  const { institute, batchId } = offlineDay();
+  institute.student('2026-04-01', [batchId]);
+  institute.do('reminders.send', {});
+  const [actor, [id]] = [institute.tutor([batchId]), institute.book.dues.keys()];
+  institute.do('test.create', { batchId, title: 'Quiz', date: '2026-04-16', maxMarks: 10 }, { actor, id });
+  institute.do('test.delete', { testId: id }, { actor });
+  expect([...institute.book.messages.values()]).toMatchObject([{ kind: 'fee_reminder', status: 'queued' }]);
+});

@@ -40,9 +40,8 @@ export class TestInstitute {
   try<Type extends CommandType>(
     type: Type,
     payload: PayloadOf<Type>,
-    { actor = this.owner, at = this.now } = {},
+    { actor = this.owner, at = this.now, id = deriveId('command', this.sent++) } = {},
   ): { id: Id; problem?: Problem } {
-    const id = deriveId('command', this.sent++);
     const plan = planCommand({ id, type, at, payload }, actor, this.now);
     const outcome = plan.run(select(this.book, plan.needs));
     if (!outcome.ok) return { id, problem: outcome.problem };
@@ -54,7 +53,7 @@ export class TestInstitute {
   do<Type extends CommandType>(
     type: Type,
     payload: PayloadOf<Type>,
-    options?: { actor?: Actor; at?: Instant },
+    options?: { actor?: Actor; at?: Instant; id?: Id },
   ): Id {
     const { id, problem } = this.try(type, payload, options);
     if (problem) throw new Error(`${type} was refused: ${JSON.stringify(problem)}`);
