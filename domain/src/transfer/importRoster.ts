@@ -7,7 +7,6 @@ import {
   deriveId,
   exceeds,
   formatMoney,
-  idField,
   later,
   LIMITS,
   moneyField,
