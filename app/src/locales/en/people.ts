@@ -87,7 +87,7 @@ export const people = {
     },
     joined: 'Joined {{date}}',
     attendance: 'Attendance',
-    recentAttendance: 'Attendance in recent batches',
+    recentAttendance: 'Recent\nattendance',
     average: 'Test average',
     recentAverage: 'Recent tests',
     owes: 'Owes',

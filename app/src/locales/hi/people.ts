@@ -89,7 +89,7 @@ export const people: typeof en = {
     },
     joined: '{{date}} को जुड़े',
     attendance: 'हाज़िरी',
-    recentAttendance: 'हाल के बैचों में हाज़िरी',
+    recentAttendance: 'हाल की हाज़िरी',
     average: 'टेस्ट औसत',
     recentAverage: 'हाल के टेस्ट',
     owes: 'बकाया',

@@ -1,6 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { seedClassroom, TODAY, TUTOR } from '../../../../../test/fake/classroom';
 import { mountApp, press } from '../../../../../test/fake/mountApp';
+
+// React Native's own mock lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 async function openTest() {
   await press('Tests');
