@@ -68,21 +68,19 @@ export function StatTile({
   );
 }
 
-export function SmallStat({ label, value, icon, tone = 'primary', caption, onPress }: StatProps) {
-  const styles = useStyles();
+export function SmallStat({ label, value, icon, tone, caption }: Omit<StatProps, 'onPress'>) {
   return (
-    <Card onPress={onPress} style={styles.small}>
-      {icon && (
-        <Row justify="space-between" style={styles.top}>
-          <IconSquare icon={icon} tone={tone} size={34} />
-          {onPress && <Icon name="chevron-forward" size={16} />}
-        </Row>
-      )}
-      <Text variant="heading">{value}</Text>
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
-      {!!caption && <Text variant="caption">{caption}</Text>}
+    <Card style={useStyles().small}>
+      <Row>
+        {icon && <IconSquare icon={icon} tone={tone} size={28} />}
+        <Text variant="label" grow>
+          {label}
+        </Text>
+      </Row>
+      <View>
+        <Text variant="title">{value}</Text>
+        {!!caption && <Text variant="caption">{caption}</Text>}
+      </View>
     </Card>
   );
 }
@@ -116,5 +114,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: 11,
     backgroundColor: colors.glass,
   },
-  small: { flexGrow: 1, gap: 0, padding: space.md },
+  small: { flexGrow: 1, gap: 6, padding: space.md },
 }));

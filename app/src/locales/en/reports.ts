@@ -61,6 +61,10 @@ export const reports = {
   chart: { asTable: 'Show as a table', asChart: 'Show as a chart' },
   analytics: {
     offline: 'Analytics need a connection.',
+    absences: 'Absences',
+    pending: 'Pending',
+    inWeeks: 'Last {{weeks}} weeks',
+    ofMonths: 'Last {{months}} months’ fees',
     trend: 'Attendance trend',
     lastWeeks: 'Last {{weeks}} weeks. Tap a week.',
     weekOf: 'Week of {{day}}',

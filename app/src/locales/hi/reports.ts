@@ -58,6 +58,10 @@ export const reports: typeof en = {
   },
   chart: { asTable: 'तालिका में दिखाएँ', asChart: 'चार्ट में दिखाएँ' },
   analytics: {
+    absences: 'ग़ैरहाज़िरी',
+    pending: 'बाक़ी',
+    inWeeks: 'पिछले {{weeks}} हफ़्ते',
+    ofMonths: 'पिछले {{months}} महीनों की फ़ीस',
     offline: 'विश्लेषण के लिए इंटरनेट चाहिए।',
     trend: 'हाज़िरी का रुझान',
     lastWeeks: 'पिछले {{weeks}} हफ़्ते। किसी पर टैप करें।',

@@ -5,6 +5,7 @@ import { useRemote } from '../../../hooks';
 import { AttendanceByBatch, AttendanceTrend } from './AttendanceCharts';
 import { CallsSection } from './CallsSection';
 import { CollectionChart } from './CollectionChart';
+import { Headlines } from './Headlines';
 import { OverdueSection } from './OverdueSection';
 
 export function AnalyticsScreen() {
@@ -14,17 +15,20 @@ export function AnalyticsScreen() {
     <Screen title={t('common:menu.Analytics')} width="wide" onRefresh={state.retry}>
       <Remote state={state} offlineMessage={t('analytics.offline')}>
         {({ weeks, batches, fees }) => (
-          <Columns>
-            <Stack gap="lg">
-              <AttendanceTrend weeks={weeks} />
-              {fees && <CollectionChart months={fees.months} />}
-              <AttendanceByBatch batches={batches} />
-            </Stack>
-            <Stack gap="lg">
-              <CallsSection />
-              {fees && <OverdueSection overdue={fees.overdue} />}
-            </Stack>
-          </Columns>
+          <>
+            <Headlines weeks={weeks} fees={fees} />
+            <Columns>
+              <Stack gap="lg">
+                <AttendanceTrend weeks={weeks} />
+                {fees && <CollectionChart months={fees.months} />}
+                <AttendanceByBatch batches={batches} />
+              </Stack>
+              <Stack gap="lg">
+                <CallsSection />
+                {fees && <OverdueSection overdue={fees.overdue} />}
+              </Stack>
+            </Columns>
+          </>
         )}
       </Remote>
     </Screen>
