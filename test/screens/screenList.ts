@@ -68,9 +68,9 @@ export const SCREENS = {
 export type Viewer = keyof typeof SCREENS;
 export const VIEWERS = Object.keys(SCREENS) as Viewer[];
 
-/** Fills an address in from a book in which a tutor's Physics XI meets today, and has a test and a debtor. */
-export function addressesIn(book: Book, today: string) {
-  const batch = [...book.batches.values()].find(({ name }) => name === 'Physics XI').id;
+/** Fills an address in from a book in which the batch meets today, and has a test and a debtor. */
+export function addressesIn(book: Book, today: string, batchName = 'Physics XI') {
+  const batch = [...book.batches.values()].find(({ name }) => name === batchName).id;
   const owing = new Set(
     [...book.dues.values()].filter((due) => due.status === 'pending').map((due) => due.studentId),
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { useLayout } from './page';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -67,11 +68,13 @@ interface ChipRowProps {
 
 export function ChipRow({
   label,
-  wrap,
+  wrap: wrapAsked,
   role = 'group',
   children,
 }: ChipRowProps & { role?: 'group' | 'radiogroup'; children: ReactNode }) {
   const styles = useStyles();
+  // A mouse cannot scroll sideways.
+  const wrap = useLayout().hasSidebar || wrapAsked;
   const row = (
     <View role={role} aria-label={label} style={[styles.row, wrap && styles.wrap]}>
       {children}
@@ -134,8 +137,8 @@ const useStyles = makeStyles(({ colors, tones, radius, space, touch }) => ({
     minHeight: 37,
     paddingHorizontal: 13,
     borderRadius: radius.lg,
-    borderWidth: 1.5,
-    borderColor: colors.border,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
   tight: { gap: 2, paddingHorizontal: 0 },

@@ -70,6 +70,6 @@ const useStyles = makeStyles(({ colors, tones, space }) => ({
     zIndex: 1,
   },
   flat: { backgroundColor: colors.card },
-  row: { minHeight: 66, paddingVertical: space.sm },
+  row: { minHeight: 66, paddingVertical: space.xs },
   rule: { height: 2 },
 }));

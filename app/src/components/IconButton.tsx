@@ -2,7 +2,6 @@ import { ActivityIndicator } from 'react-native';
 import { inkColor, makeStyles, useTheme, type Tone } from '../theme';
 import { raisedSurface } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Badge } from './Pill';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -13,13 +12,12 @@ interface IconButtonProps {
   /** `raised` suits headers, `tinted` rows, and `solid` a screen's main action. */
   variant?: 'raised' | 'tinted' | 'solid' | 'plain';
   tone?: Tone;
-  badge?: number;
   busy?: boolean;
   disabled?: boolean;
 }
 
 export function IconButton(props: IconButtonProps) {
-  const { icon, label, onPress, variant = 'raised', tone = 'primary', badge, busy, disabled } = props;
+  const { icon, label, onPress, variant = 'raised', tone = 'primary', busy, disabled } = props;
   const styles = useStyles();
   const theme = useTheme();
   const ink = variant === 'solid' ? 'onSolid' : tone;
@@ -42,7 +40,6 @@ export function IconButton(props: IconButtonProps) {
       ) : (
         <Icon name={icon} size={21} color={ink} />
       )}
-      <Badge count={badge} style={styles.badge} />
     </Touchable>
   );
 }
@@ -55,8 +52,7 @@ const useStyles = makeStyles((theme) => ({
     justifyContent: 'center',
     borderRadius: 15,
   },
-  raised: raisedSurface(theme),
+  raised: { ...raisedSurface(theme), backgroundColor: theme.colors.raised },
   solid: { borderBottomWidth: 3, borderColor: theme.colors.shade },
   disabled: { opacity: 0.4 },
-  badge: { position: 'absolute', top: -5, right: -5 },
 }));

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListCell } from './ListCell';
 import { usePageInsets } from './page';
 
 export interface ListProps<Item> extends FlashListProps<Item> {
@@ -24,6 +25,7 @@ export function List<Item>({ header, footer, empty, ...rest }: ListProps<Item>) 
       contentContainerStyle={usePageInsets()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_TOP}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowGap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProblemText } from '../locales';
 import { EmptyState } from './EmptyState';
-import { Loading } from './Skeleton';
+import { Loading } from './Loading';
 
 export interface RemoteState<Data> {
   status: 'loading' | 'ready' | 'offline' | 'error';

@@ -74,7 +74,7 @@ export function Screen(props: ScreenProps) {
         { paddingHorizontal, paddingBottom: covered + space.md },
       ]}
     >
-      {footer}
+      <View style={[styles.actions, hasSidebar && styles.wideActions]}>{footer}</View>
     </View>
   );
 
@@ -116,6 +116,8 @@ const useStyles = makeStyles(({ colors, space }) => ({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.lg },
   toolbar: { gap: space.sm, paddingTop: space.md, paddingBottom: space.sm },
-  footer: { gap: space.sm, paddingTop: space.md },
+  footer: { paddingTop: space.md },
+  actions: { gap: space.sm },
+  wideActions: { alignSelf: 'flex-end', width: '100%', maxWidth: 464 },
   footerSlab: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
 }));

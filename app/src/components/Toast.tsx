@@ -28,7 +28,6 @@ const showIn = (tone: Tone) => (title: string, details?: ToastDetails) => {
 const toast = {
   success: showIn('success'),
   info: showIn('info'),
-  warning: showIn('warning'),
   error: showIn('danger'),
 };
 

@@ -10,6 +10,7 @@ import { partition } from 'es-toolkit';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion, useTheme } from '../theme';
+import { dotted } from '../locales';
 import { routesFor, type Viewer } from './allRoutes';
 import { linkingFor } from './linking';
 import { BadgesContext, OpenRoutesContext, type Badges } from './menu';
@@ -57,7 +58,7 @@ const Navigator = memo(function Navigator({ viewer }: { viewer: Viewer }) {
         ref={container}
         theme={theme}
         linking={linking}
-        documentTitle={{ formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · ') }}
+        documentTitle={{ formatter: (options) => dotted(options?.title, t('appName')) }}
         onUnhandledAction={openTab}
       >
         <Stack.Navigator

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider, IconButton, Row, Text, Wordmark } from '../components';
 import { makeStyles, useTheme } from '../theme';
-import { MENU_GROUPS, useMenu } from './menu';
+import { MENU_GROUPS, useCurrentEntry, useMenu } from './menu';
 import { SidebarLink } from './SidebarLink';
 
 export const sidebarWidth = (collapsed: boolean) => (collapsed ? 74 : 256);
@@ -22,7 +22,7 @@ export function Sidebar({ trail, collapsed, onToggle }: SidebarProps) {
   const { sidebar } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const menu = useMenu();
-  const current = trail.find((name) => menu.some(({ route }) => route === name));
+  const current = useCurrentEntry(trail);
 
   return (
     <LinearGradient

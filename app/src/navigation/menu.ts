@@ -53,4 +53,12 @@ export function useMenu() {
   });
 }
 
+/** The entry that the open screens were reached through. Failing that, students/… belongs to Students. */
+export function useCurrentEntry(trail: string[]) {
+  const menu = useMenu();
+  const top = useContext(OpenRoutesContext).find(({ name }) => name === trail[0]);
+  const through = trail.find((name) => name !== 'Home' && menu.some(({ route }) => route === name));
+  return through ?? menu.find(({ path }) => top?.path.startsWith(`${path}/`))?.route ?? 'Home';
+}
+
 export type MenuItem = ReturnType<typeof useMenu>[number];

@@ -58,7 +58,6 @@ const fixedColors = {
   /** White and black in both themes, for QR codes and previews of printed pages. */
   paper: '#FFFFFF',
   ink: '#0F172A',
-  clear: 'transparent',
 };
 
 const lightColors = {

@@ -5,11 +5,11 @@ import { Button, ListRow, Pill, Row, useToast } from '..';
 import { useActor, useBook, useSaveOrTell } from '../../hooks';
 import { useStack } from '../../navigation';
 import { haptics } from '../../services/haptics';
+import { dotted } from '../../locales';
 import { MarkCounters } from './MarkCounters';
 import { useHasUnsavedMarks } from './sheetDraft';
 import { StatusPill } from './StatusPill';
 import { TimeTile } from './Tiles';
-import { dotted } from './useClassWords';
 
 function AllPresentButton({ batch, session }: BatchClass) {
   const { t } = useTranslation(['classes', 'common']);

@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, useToast } from '..';
 import { useBook, useSaveOrTell, useToday } from '../../hooks';
-import { useFormat } from '../../locales';
+import { dotted, useFormat } from '../../locales';
 import { useStack } from '../../navigation';
 import { DayTile } from './Tiles';
-import { dotted, useClassWords } from './useClassWords';
+import { useClassWords } from './useClassWords';
 
 export const forgottenKey = ({ ref }: ForgottenClass) => ref.sessionId ?? `${ref.batchId}/${ref.date}`;
 

@@ -1,11 +1,9 @@
 import { addDays, WEEK_FROM_MONDAY, weekdayOf, type Day, type Timetable } from '@takhti/domain';
-import { compact, intersection } from 'es-toolkit';
+import { intersection } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks';
 import { useFormat } from '../../locales';
-
-export const dotted = (...parts: (string | false | null | undefined)[]) => compact(parts).join(' · ');
 
 /** How days and hours read on every screen about classes. */
 export function useClassWords() {

@@ -1,15 +1,12 @@
-import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import type { Option } from '../Chips';
-import { EmptyState } from '../EmptyState';
 import { Stack } from '../Layout';
 import { List } from '../List';
+import { NoMatch, SEARCH_FROM, useSearch } from '../search';
 import { SearchBox } from '../SearchBox';
 import { CheckRow } from '../SettingsRow';
-
-const SEARCH_ABOVE = 8;
 
 interface PickerSheetProps<Value> {
   title: string;
@@ -32,13 +29,8 @@ export function PickerSheet<Value>({
   onClose,
 }: PickerSheetProps<Value>) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const wanted = useDeferredValue(query).trim().toLowerCase();
-  const matches = useMemo(
-    () => options.filter(({ label, hint = '' }) => `${label} ${hint}`.toLowerCase().includes(wanted)),
-    [options, wanted],
-  );
-  const many = options.length > SEARCH_ABOVE;
+  const { box, matches } = useSearch();
+  const many = options.length >= SEARCH_FROM;
   const rowProps = ({ value, label, hint, icon }: Option<Value>) => ({
     label,
     hint,
@@ -57,16 +49,16 @@ export function PickerSheet<Value>({
       subtitle={multiple ? t('chosenCount', { count: chosen.length }) : undefined}
       onClose={onClose}
       scroll={!many}
-      toolbar={many && <SearchBox value={query} onChange={setQuery} placeholder={t('search')} />}
+      toolbar={many && <SearchBox {...box} placeholder={t('search')} />}
       footer={multiple && <Button label={t('done')} onPress={onClose} />}
     >
       {many ? (
         <List
-          data={matches}
+          data={options.filter(({ label, hint = '' }) => matches(label, hint))}
           extraData={chosen}
           keyExtractor={({ value }) => String(value)}
           renderItem={({ item }) => <CheckRow {...rowProps(item)} />}
-          empty={<EmptyState compact icon="search" title={t('noMatch')} message={t('noMatchHint')} />}
+          empty={<NoMatch />}
         />
       ) : (
         <Stack gap="xs">

@@ -1,3 +1,4 @@
+import { WEEK_FROM_MONDAY } from '@takhti/domain';
 import { xor } from 'es-toolkit';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
@@ -5,8 +6,6 @@ import { useFormat } from '../../locales';
 import { Chip } from '../Chips';
 import { Grid } from '../Layout';
 import { Field, useBinding, type BoundProps } from './Field';
-
-const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 /** Holds weekday numbers, with 0 for Sunday. */
 export function WeekdaysField<Values extends FieldValues, Output>(props: BoundProps<Values, Output>) {
@@ -17,7 +16,7 @@ export function WeekdaysField<Values extends FieldValues, Output>(props: BoundPr
     <Field {...frame}>
       <View role="group" aria-label={frame.label}>
         <Grid columns={4} gap="xs">
-          {FROM_MONDAY.map((day) => (
+          {WEEK_FROM_MONDAY.map((day) => (
             <Chip
               key={day}
               role="checkbox"

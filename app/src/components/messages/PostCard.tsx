@@ -1,7 +1,7 @@
 import { teaches, type Id, type Post } from '@takhti/domain';
 import { useTranslation } from 'react-i18next';
 import { useActor, useBook, useSaveOrTell, useToday } from '../../hooks';
-import { useFormat } from '../../locales';
+import { dotted, useFormat } from '../../locales';
 import { useStack } from '../../navigation';
 import { Button, Card, IconButton, Pill, Row, Stack, Text, useDialog } from '..';
 import { WORDING_LOOKS } from './looks';
@@ -46,7 +46,7 @@ export function PostCard({ post, batchId }: { post: Post; batchId: Id }) {
       <Stack gap="xs">
         <Text variant="subheading">{title}</Text>
         <Text selectable>{post.body}</Text>
-        <Text variant="caption">{[format.instant(post.createdAt), author].filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{dotted(format.instant(post.createdAt), author)}</Text>
       </Stack>
       <Row>
         <Button

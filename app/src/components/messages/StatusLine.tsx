@@ -1,7 +1,7 @@
 import { clockTimeOf, EMAIL_ATTEMPTS, EMAIL_FAULTS, type Message } from '@takhti/domain';
 import { useTranslation } from 'react-i18next';
 import { useBook, useEmailReady, useNow } from '../../hooks';
-import { useFormat } from '../../locales';
+import { dotted, useFormat } from '../../locales';
 import { Icon, Row, Text } from '..';
 import { STATUS_LOOKS } from './looks';
 
@@ -18,7 +18,7 @@ function useStatusText(message: Message): string {
       status === 'sent'
         ? t(`status.sentBy.${channel}`)
         : t(status === 'opened' ? 'status.opened' : 'status.discarded');
-    return [what, format.instant(handledAt), members.get(handledBy ?? '')?.name].filter(Boolean).join(' · ');
+    return dotted(what, format.instant(handledAt), members.get(handledBy ?? '')?.name);
   }
   if (channel === 'whatsapp') return t('status.waiting');
 

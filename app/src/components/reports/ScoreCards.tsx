@@ -1,8 +1,7 @@
 import { scoreTrendOf, type StudentReport } from '@takhti/domain';
 import { Group, ListRow, Pill, Text } from '..';
-import { useFormat } from '../../locales';
+import { dotted, useFormat } from '../../locales';
 import { ChartCard } from '../charts/ChartCard';
-import { dotted } from '../classes/useClassWords';
 import { percentText } from './percent';
 import { reportWords } from './reportWords';
 

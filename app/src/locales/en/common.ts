@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Takhti',
-  add: 'Add',
   all: 'All',
   archive: 'Archive',
   archived: 'Archived',
@@ -14,7 +13,6 @@ export const common = {
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   noMatch: 'No match',
   noMatchHint: 'Check the spelling, or try fewer letters.',
@@ -27,7 +25,6 @@ export const common = {
   saved: 'Saved',
   search: 'Search',
   seeAll: 'See all',
-  share: 'Share',
   today: 'Today',
   tomorrow: 'Tomorrow',
   undo: 'Undo',

@@ -2,7 +2,6 @@ import type { common as en } from '../en/common';
 
 export const common: typeof en = {
   appName: 'तख़्ती',
-  add: 'जोड़ें',
   all: 'सभी',
   archive: 'आर्काइव करें',
   archived: 'आर्काइव में',
@@ -16,7 +15,6 @@ export const common: typeof en = {
   delete: 'मिटाएँ',
   dismiss: 'हटाएँ',
   done: 'हो गया',
-  edit: 'बदलें',
   loading: 'लोड हो रहा है',
   noMatch: 'कुछ नहीं मिला',
   noMatchHint: 'वर्तनी जाँचें, या कम अक्षर लिखकर देखें।',
@@ -29,7 +27,6 @@ export const common: typeof en = {
   saved: 'सेव हो गया',
   search: 'खोजें',
   seeAll: 'सभी देखें',
-  share: 'शेयर करें',
   today: 'आज',
   tomorrow: 'कल',
   undo: 'वापस लें',
@@ -68,7 +65,7 @@ export const common: typeof en = {
   mainMenu: 'मुख्य मेन्यू',
   collapseMenu: 'मेन्यू छोटा करें',
   expandMenu: 'मेन्यू बड़ा करें',
-  menuWaiting: '{{label}}, {{count}} बाकी',
+  menuWaiting: '{{label}}, {{count}} बाक़ी',
   menuGroups: { teaching: 'पढ़ाई', money: 'हिसाब', parents: 'अभिभावक', institute: 'संस्थान' },
   menu: {
     Home: 'होम',

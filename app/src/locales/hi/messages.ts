@@ -31,7 +31,7 @@ export const messages: typeof en = {
     message: 'यह अब भी कतार में है। फिर कोशिश करें, या इसे कॉपी करें।',
   },
   wording: {
-    absent: 'अनुपस्थित',
+    absent: 'ग़ैरहाज़िर',
     correction: 'सुधार',
     late: 'देर से',
     receipt: 'रसीद',
@@ -255,7 +255,7 @@ export const messages: typeof en = {
     onTheDay: 'उसी दिन',
     daysHint: 'फ़ीस जमा होते ही रिमाइंडर रुक जाते हैं। बंद करने के लिए कोई दिन न चुनें।',
     alerts: 'हाज़िरी के अलर्ट',
-    alertAbsent: 'अनुपस्थिति का अलर्ट',
+    alertAbsent: 'ग़ैरहाज़िरी का अलर्ट',
     alertAbsentHint: 'छात्र के न आने पर परिवार को बताएँ',
     alertLate: 'देरी का अलर्ट',
     alertLateHint: 'छात्र के देर से आने पर परिवार को बताएँ',

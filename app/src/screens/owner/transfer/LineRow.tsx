@@ -1,8 +1,7 @@
 import { formatPhone, NO_MONEY, type JudgedLine, type Reading } from '@takhti/domain';
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Pill, Text } from '../../../components';
-import { useFormat, useProblemText } from '../../../locales';
+import { dotted, useFormat, useProblemText } from '../../../locales';
 import { faultyCell } from './faultyCell';
 
 const TONES = { new: 'success', known: 'neutral', held: 'danger' } as const;
@@ -19,7 +18,7 @@ function Details({ entry, phonesLeftOut }: Reading) {
   return (
     <>
       <Text variant="caption" color="body">
-        {compact(facts).join(' · ')}
+        {dotted(...facts)}
       </Text>
       {!!phonesLeftOut && (
         <Text variant="caption" color="warning">
@@ -52,7 +51,7 @@ export function LineRow({
   return (
     <ListRow
       title={line.cells.name || t('line.noName')}
-      subtitle={compact(place).join(' · ')}
+      subtitle={dotted(...place)}
       stripe={TONES[line.verdict]}
       trailing={
         <Pill

@@ -2,9 +2,17 @@ import { byName } from '@takhti/domain';
 import { partition } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, EmptyState, IconButton, List, Screen, SearchBox } from '../../../components';
+import {
+  Chips,
+  EmptyState,
+  IconButton,
+  List,
+  NoMatch,
+  Screen,
+  SearchBox,
+  useSearch,
+} from '../../../components';
 import { NoBatches } from '../../../components/classes/NoBatches';
-import { NoMatch, useSearch } from '../../../components/classes/search';
 import { useActor, useBook } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { BatchRow } from './batch/BatchRow';

@@ -1,9 +1,8 @@
 import { classesOn } from '@takhti/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, Screen, SearchBox } from '../../../components';
+import { EmptyState, List, NoMatch, Screen, SearchBox, useSearch } from '../../../components';
 import { ClassCard } from '../../../components/classes/ClassCard';
-import { NoMatch, useSearch } from '../../../components/classes/search';
 import { useBook, useToday } from '../../../hooks';
 import { useFormat } from '../../../locales';
 

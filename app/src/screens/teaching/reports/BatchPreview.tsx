@@ -1,11 +1,10 @@
 import { attendancePercent, standingOf, type BatchReport } from '@takhti/domain';
 import type { ReactNode } from 'react';
 import { Group, ListRow, Pill, Stack, Text } from '../../../components';
-import { dotted } from '../../../components/classes/useClassWords';
 import { AttendanceCard } from '../../../components/reports/AttendanceCard';
 import { attendanceTone, percentText } from '../../../components/reports/percent';
 import { reportWords } from '../../../components/reports/reportWords';
-import { useFormat } from '../../../locales';
+import { dotted, useFormat } from '../../../locales';
 
 const STUDENTS_SHOWN = 80;
 

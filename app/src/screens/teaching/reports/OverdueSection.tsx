@@ -1,10 +1,10 @@
 import type { OverdueStudent } from '@takhti/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, ListRow, Notice, Row, SectionHeading, Stack, Text } from '../../../components';
-import { dotted } from '../../../components/classes/useClassWords';
 import { useRemind } from '../../../components/messages/useRemind';
 import { CallButton } from '../../../components/reports/CallButton';
-import { useFormat } from '../../../locales';
+import { dotted, useFormat } from '../../../locales';
 import { useStack } from '../../../navigation';
 
 function OverdueRow({ student }: { student: OverdueStudent }) {
@@ -53,14 +53,20 @@ function OverdueRow({ student }: { student: OverdueStudent }) {
   );
 }
 
+const SHOWN = 5;
+
 export function OverdueSection({ overdue }: { overdue: OverdueStudent[] }) {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation(['reports', 'common']);
+  const [shown, setShown] = useState(SHOWN);
   return (
     <Stack role="group" aria-label={t('overdue.title')}>
       <SectionHeading title={t('overdue.title')} tone="danger" />
-      {overdue.map((student) => (
+      {overdue.slice(0, shown).map((student) => (
         <OverdueRow key={student.id} student={student} />
       ))}
+      {overdue.length > shown && (
+        <Button small variant="ghost" label={t('common:seeAll')} onPress={() => setShown(Infinity)} />
+      )}
       {!overdue.length && <Notice tone="success" message={t('overdue.none')} />}
     </Stack>
   );

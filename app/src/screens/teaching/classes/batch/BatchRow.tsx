@@ -2,9 +2,9 @@ import { nextClassOf, studentsIn, type Batch } from '@takhti/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, Pill, Text, useLayout } from '../../../../components';
-import { dotted, useClassWords } from '../../../../components/classes/useClassWords';
+import { useClassWords } from '../../../../components/classes/useClassWords';
 import { useBook, useToday } from '../../../../hooks';
-import { useFormat } from '../../../../locales';
+import { dotted, useFormat } from '../../../../locales';
 import { useStack } from '../../../../navigation';
 
 export const BatchRow = memo(function BatchRow({ batch }: { batch: Batch }) {

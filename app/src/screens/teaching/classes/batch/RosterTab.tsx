@@ -17,12 +17,14 @@ import {
   EmptyState,
   List,
   ListRow,
+  NoMatch,
   Pill,
   Row,
+  SEARCH_FROM,
   SearchBox,
   SectionHeading,
+  useSearch,
 } from '../../../../components';
-import { NoMatch, SEARCH_FROM, useSearch } from '../../../../components/classes/search';
 import { attendanceTone, percentText } from '../../../../components/reports/percent';
 import { useActor, useBook, useToday } from '../../../../hooks';
 import { useFormat } from '../../../../locales';

@@ -4,9 +4,9 @@ import { IconButton, ListRow, Pill, Row, Text, useDialog } from '../../../../com
 import { MARK_LOOK } from '../../../../components/classes/markLook';
 import { StatusPill } from '../../../../components/classes/StatusPill';
 import { DayTile } from '../../../../components/classes/Tiles';
-import { dotted, useClassWords } from '../../../../components/classes/useClassWords';
+import { useClassWords } from '../../../../components/classes/useClassWords';
 import { useActor, useBook, useSaveOrTell, useToday } from '../../../../hooks';
-import { useFormat } from '../../../../locales';
+import { dotted, useFormat } from '../../../../locales';
 import { useStack } from '../../../../navigation';
 import { useNotices } from './useNotices';
 

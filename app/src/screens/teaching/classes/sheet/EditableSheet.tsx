@@ -1,9 +1,8 @@
 import { countMarks, type SheetLine } from '@takhti/domain';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List, SearchBox } from '../../../../components';
+import { List, NoMatch, SEARCH_FROM, SearchBox, useSearch } from '../../../../components';
 import { MarkCounters } from '../../../../components/classes/MarkCounters';
-import { NoMatch, SEARCH_FROM, useSearch } from '../../../../components/classes/search';
 import { useTaps, type Taps } from '../../../../components/classes/sheetDraft';
 import { TappableMarkRow } from './MarkRow';
 import type { OpenSheet } from './openSheet';

@@ -1,9 +1,9 @@
 import type { BatchClass } from '@takhti/domain';
 import type { ComponentProps } from 'react';
 import { Screen } from '../../../../components';
-import { dotted, useClassWords } from '../../../../components/classes/useClassWords';
+import { useClassWords } from '../../../../components/classes/useClassWords';
 import { useToday } from '../../../../hooks';
-import { useFormat } from '../../../../locales';
+import { dotted, useFormat } from '../../../../locales';
 
 type SheetFrameProps = { sheet: BatchClass } & Omit<ComponentProps<typeof Screen>, 'title'>;
 

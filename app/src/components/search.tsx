@@ -1,7 +1,7 @@
 import { nameKey } from '@takhti/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '..';
+import { EmptyState } from './EmptyState';
 
 /** A list this long gets a search box. */
 export const SEARCH_FROM = 9;

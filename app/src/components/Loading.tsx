@@ -6,7 +6,7 @@ import { nativeDriver, useReducedMotion, useTheme } from '../theme';
 import { Card } from './Card';
 import { Row, Stack } from './Layout';
 
-export function Skeleton({ width = '100%', height = 14 }: { width?: DimensionValue; height?: number }) {
+function Skeleton({ width = '100%', height = 14 }: { width?: DimensionValue; height?: number }) {
   const { tones } = useTheme();
   const still = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(0.2));

@@ -1,0 +1,2 @@
+/** On a phone, FlashList's own cell serves. */
+export const ListCell = undefined;
