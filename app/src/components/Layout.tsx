@@ -35,7 +35,7 @@ interface GridProps {
   /** Columns on a wide page. */
   wideColumns?: number;
   gap?: Gap;
-  /** The cells of a short last row widen to fill it. */
+  /** A cell widens rather than break its text, and the cells of a short row widen to fill it. */
   fill?: boolean;
   children: ReactNode;
 }
@@ -45,11 +45,11 @@ export function Grid({ columns = 2, wideColumns = columns, gap = 'md', fill, chi
   const { wide, largeText } = useLayout();
   const half = useGap(gap) / 2;
   const count = wide ? wideColumns : Math.max(1, columns - Number(largeText));
+  const width = `${Math.floor(10000 / count) / 100}%` as const;
   const cell = {
-    width: `${Math.floor(10000 / count) / 100}%`,
     padding: half,
-    flexGrow: fill ? 1 : 0,
-  } as const;
+    ...(fill ? ({ minWidth: width, maxWidth: '100%', flexGrow: 1 } as const) : { width }),
+  };
   return (
     <View style={[styles.row, styles.wrap, { margin: -half }]}>
       {Children.toArray(children).map((child, index) => (

@@ -7,16 +7,17 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type Shortcut = Action & { icon: IconName; tone: Tone };
+type Shortcut = Action & { icon: IconName; tone: Tone; 'aria-label'?: string };
 
 /** Up to four actions in a row, each an icon over its label. A false item is left out. */
 export function Shortcuts({ items }: { items: (Shortcut | false)[] }) {
   const styles = useStyles();
   return (
     <Row gap={0} align="flex-start">
-      {compact(items).map(({ icon, tone, label, busy, onPress }) => (
+      {compact(items).map(({ icon, tone, label, busy, onPress, ...spoken }) => (
         <Touchable
           key={label}
+          {...spoken}
           aria-busy={busy}
           disabled={busy}
           onPress={() => onPress()}

@@ -52,7 +52,6 @@ const fixedColors = {
   onSolid: '#FFFFFF',
   onSolidSoft: 'rgba(255,255,255,0.92)',
   /** A translucent shape on a solid fill. */
-  glass: 'rgba(255,255,255,0.16)',
   sheen: 'rgba(255,255,255,0.07)',
   shade: 'rgba(0,0,0,0.2)',
   /** White and black in both themes, for QR codes and previews of printed pages. */

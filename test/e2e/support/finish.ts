@@ -35,15 +35,21 @@ export const awkwardControls = (page: Page) =>
       }),
     );
 
-/** Enlarges the text alone, as a phone's setting does, and gives the texts that then leave their card or the window. */
+/** Enlarges the text alone, as a phone's setting does, and gives what is then cut off or broken mid-word. */
 export const textLostWhenEnlarged = (page: Page, scale: number) =>
   page.getByRole('main').evaluate((main, scale) => {
     const texts = [...main.querySelectorAll<HTMLElement>('[dir=auto]')].filter(
       (text) => !text.closest('[aria-hidden=true]'),
     );
-    for (const text of texts) text.style.zoom = String(scale);
+    const enlarge = (size: string) => (size === 'normal' ? size : `calc(${size} * ${scale})`);
+    const sizes = texts
+      .map((text) => getComputedStyle(text))
+      .map(({ fontSize, lineHeight }) => ({ fontSize: enlarge(fontSize), lineHeight: enlarge(lineHeight) }));
+    texts.forEach((text, index) => Object.assign(text.style, sizes[index]));
     return texts
       .filter((text) => {
+        const oneWord = /^[\w₹,%]+$/.test(text.innerText);
+        if (oneWord && text.offsetHeight >= 1.9 * parseFloat(getComputedStyle(text).lineHeight)) return true;
         let frame = text.parentElement;
         while (frame !== main && getComputedStyle(frame).overflowX === 'visible') frame = frame.parentElement;
         if (/auto|scroll/.test(getComputedStyle(frame).overflowX)) return false;

@@ -1,6 +1,7 @@
 import {
   attendancePercent,
   heldOf,
+  NO_MONEY,
   poolCounts,
   subtractMoney,
   sumMoney,
@@ -19,10 +20,11 @@ export function Headlines({ weeks, fees }: Pick<Analytics, 'weeks' | 'fees'>) {
   const months = fees?.months ?? [];
   const collected = sumMoney(months.map((month) => month.collected));
   const pending = subtractMoney(sumMoney(months.map((month) => month.expected)), collected);
+  if (!heldOf(marks) && collected === NO_MONEY && pending === NO_MONEY) return null;
   const inWeeks = t('analytics.inWeeks', { weeks: weeks.length });
   const inMonths = t('analytics.ofMonths', { months: months.length });
   return (
-    <Grid wideColumns={4} gap="sm" fill>
+    <Grid wideColumns={fees ? 4 : 2} gap="sm">
       <SmallStat
         icon="people"
         label={t('attendance')}

@@ -15,8 +15,7 @@ export function PrivacyScreen() {
   return (
     <Screen title={t('privacy.title')} width="form">
       {TOPICS.map(({ name, icon, tone }) => (
-        // With nothing to focus, a keyboard could not scroll the page.
-        <Card key={name} tabIndex={0}>
+        <Card key={name}>
           <Row gap="md">
             <IconSquare icon={icon} tone={tone} />
             <Text role="heading" aria-level={2} variant="subheading" grow>
