@@ -4,7 +4,7 @@ import { accountLearnt, signedOut } from './actions';
 import type { Parts } from './parts';
 import { drafts } from './slices';
 
-export function createAccount({ store, server, outbox, checkpoint }: Parts) {
+export function createAccount({ store, server, outbox, receiptBackup, checkpoint }: Parts) {
   async function learn(ask: () => Promise<Account>): Promise<Account> {
     const { token, member } = store.getState().session;
     const account = await ask();
@@ -16,8 +16,8 @@ export function createAccount({ store, server, outbox, checkpoint }: Parts) {
   }
 
   /** Drops the token and the cache. The outbox stays in storage for the same user's return. */
-  async function forget(cause = { byServer: false }) {
-    store.dispatch(signedOut(cause));
+  async function forget() {
+    store.dispatch(signedOut({ byServer: false }));
     await checkpoint();
   }
 
@@ -34,6 +34,17 @@ export function createAccount({ store, server, outbox, checkpoint }: Parts) {
 
   return {
     forget,
+
+    /** Handles a 401: clears the token and the cache, and backs up the cached receipts. */
+    async expireSession() {
+      const signedInState = store.getState();
+      store.dispatch(signedOut({ byServer: true }));
+      const isBackedUp = await receiptBackup.writeBackup(signedInState);
+      await checkpoint();
+      // If storage was full, clearing the cache has freed space for a retry.
+      if (!isBackedUp) await receiptBackup.writeBackup(signedInState);
+    },
+
     /** Asks who the user is now, which also takes up an invite. */
     refresh,
 
@@ -41,6 +52,7 @@ export function createAccount({ store, server, outbox, checkpoint }: Parts) {
       attempt(async () => {
         store.dispatch(accountLearnt(await server.signIn(idToken)));
         await outbox.load();
+        await receiptBackup.pruneBackups();
         await checkpoint();
       }),
 

@@ -4,6 +4,7 @@ import { createAccount } from './account';
 import { historyFetched } from './cache';
 import { createClock } from './clock';
 import { createEngine } from './engine';
+import { createReceiptBackup } from './receiptBackup';
 import { createOutbox } from './outbox';
 import type { Parts } from './parts';
 import { KEY_PREFIX, type Ports } from './ports';
@@ -24,6 +25,7 @@ export async function openClient(ports: Ports) {
   const { store, persistor, flush } = await openStore(ports);
   const outbox = createOutbox(store, ports.storage);
   const clock = createClock(store, persistor, ports.now);
+  const receiptBackup = createReceiptBackup(store, ports.storage, clock.now);
   const checkpoint = () => outbox.sweepAfter(flush);
 
   const api = createApi({
@@ -32,16 +34,17 @@ export async function openClient(ports: Ports) {
     token: () => store.getState().session.token,
     async onProblem({ code }, token) {
       if (!token || token !== store.getState().session.token) return;
-      if (code === 'signedOut') await forget({ byServer: true });
+      if (code === 'signedOut') await expireSession();
       if (code === 'noInstitute') await account.refresh();
     },
   });
-  const parts: Parts = { store, server: endpointsOf(api), outbox, clock, checkpoint };
-  const { forget, ...account } = createAccount(parts);
+  const parts: Parts = { store, server: endpointsOf(api), outbox, receiptBackup, clock, checkpoint };
+  const { forget, expireSession, ...account } = createAccount(parts);
   const engine = createEngine(parts);
 
   if (store.getState().session.token && (await isNewInstall(ports))) await forget();
   await outbox.load();
+  await receiptBackup.pruneBackups();
   clock.tick();
 
   return {

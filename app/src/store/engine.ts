@@ -13,13 +13,14 @@ import {
   type Command,
   type Problem,
   type PullReply,
+  type Rows,
   type Verdict,
 } from '@takhti/domain';
 import { Mutex } from 'async-mutex';
 import { isEqual } from 'es-toolkit';
 import { attempt, type Result } from '../api';
 import { accountLearnt, synced } from './actions';
-import { findLostPayments, lostItem } from './lostPayments';
+import { createLostPaymentItem, findLostPayments, listReceipts, type Receipt } from './lostPayments';
 import { idOf, type OutboxItem } from './outboxItems';
 import type { Parts } from './parts';
 import { nextPush } from './pushSize';
@@ -39,7 +40,7 @@ function cacheAfter(state: State, { reset, rows, removed, serverTime }: PullRepl
 }
 
 /** One conversation with the server, on behalf of whoever was signed in when it began. */
-function converse({ store, server, outbox, clock }: Parts) {
+function converse({ store, server, outbox, receiptBackup, clock }: Parts) {
   const { token, user, member } = store.getState().session;
   if (!token || !user) refuse('signedOut');
   if (!member) refuse('noInstitute');
@@ -50,6 +51,13 @@ function converse({ store, server, outbox, clock }: Parts) {
     const { session } = store.getState();
     if (session.token !== token) refuse('signedOut');
     if (session.member?.id !== member.id) refuse('noInstitute');
+  };
+
+  const reportLostPayments = async (receipts: Receipt[], snapshot: Rows) => {
+    for (const receipt of await findLostPayments(receipts, snapshot, server)) {
+      const isReported = store.getState().outbox.items.some((item) => idOf(item) === receipt.id);
+      if (!isReported) await outbox.add({ userId: user.id, instituteId, ...createLostPaymentItem(receipt) });
+    }
   };
 
   const takeIn = async (
@@ -64,10 +72,8 @@ function converse({ store, server, outbox, clock }: Parts) {
     const before = selectCache(store.getState());
     await clock.compareWith(reply.serverTime);
     if (reply.reset) {
-      for (const payment of await findLostPayments([...before.payments.values()], reply.rows, server)) {
-        const queued = store.getState().outbox.items.some((item) => idOf(item) === payment.id);
-        if (!queued) await outbox.add({ userId: user.id, instituteId, ...lostItem(payment) });
-      }
+      await reportLostPayments(listReceipts(before), reply.rows);
+      await receiptBackup.consumeBackups((receipts) => reportLostPayments(receipts, reply.rows));
     }
 
     requireSameSession();

@@ -1,34 +1,40 @@
-import { earlier, later, type Payment, type Rows } from '@takhti/domain';
+import { earlier, later, type Book, type Payment, type Rows } from '@takhti/domain';
 import { differenceBy, pick } from 'es-toolkit';
 import type { Endpoints } from '../api';
 import type { OutboxItem } from './outboxItems';
 
-const without = (payments: Payment[], rows: Rows) =>
-  differenceBy(payments, rows.payments ?? [], ({ id }) => id);
+const RECEIPT_FIELDS = ['id', 'createdAt', 'studentId', 'amount', 'date', 'mode', 'reference'] as const;
+
+/** The fields of a numbered payment that are needed to record it again. */
+export type Receipt = Pick<Payment, (typeof RECEIPT_FIELDS)[number]> & { receiptNo: string; student: string };
+
+export const listReceipts = ({ payments }: Book): Receipt[] =>
+  [...payments.values()].flatMap(({ receiptNo, voided, heading, ...rest }) =>
+    receiptNo && !voided ? { ...pick(rest, RECEIPT_FIELDS), receiptNo, student: heading.student } : [],
+  );
+
+const excludeStored = (receipts: Receipt[], rows: Rows) =>
+  differenceBy(receipts, rows.payments ?? [], ({ id }) => id);
 
 /** A payment is never deleted, so one that the server lacks was lost when its database was restored. */
 export async function findLostPayments(
-  held: Payment[],
+  receipts: Receipt[],
   snapshot: Rows,
   server: Endpoints,
-): Promise<Payment[]> {
-  const missing = without(held, snapshot).filter(({ receiptNo, voided }) => receiptNo && !voided);
+): Promise<Receipt[]> {
+  const missing = excludeStored(receipts, snapshot);
   if (!missing.length) return [];
   // It may only have grown too old for the working set.
   const dates = missing.map(({ date }) => date);
-  return without(
-    missing,
-    await server.history({ of: 'payments', from: dates.reduce(earlier), to: dates.reduce(later) }),
-  );
+  const range = { from: dates.reduce(earlier), to: dates.reduce(later) };
+  return excludeStored(missing, await server.history({ of: 'payments', ...range }));
 }
 
-export const lostItem = (payment: Payment): Pick<OutboxItem, 'command' | 'names' | 'problem'> => ({
-  command: {
-    id: payment.id,
-    type: 'payment.record',
-    at: payment.createdAt,
-    payload: pick(payment, ['studentId', 'amount', 'date', 'mode', 'reference']),
-  },
-  names: { [payment.studentId]: payment.heading.student },
-  problem: { code: 'paymentLost', values: { receiptNo: payment.receiptNo ?? '' } },
-});
+export function createLostPaymentItem(receipt: Receipt): Pick<OutboxItem, 'command' | 'names' | 'problem'> {
+  const { id, createdAt, receiptNo, student, ...payload } = receipt;
+  return {
+    command: { id, type: 'payment.record', at: createdAt, payload },
+    names: { [payload.studentId]: student },
+    problem: { code: 'paymentLost', values: { receiptNo } },
+  };
+}

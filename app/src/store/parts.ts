@@ -1,5 +1,6 @@
 import type { Endpoints } from '../api';
 import type { Clock } from './clock';
+import type { ReceiptBackup } from './receiptBackup';
 import type { Outbox } from './outbox';
 import type { Store } from './store';
 
@@ -8,6 +9,7 @@ export interface Parts {
   store: Store;
   server: Endpoints;
   outbox: Outbox;
+  receiptBackup: ReceiptBackup;
   clock: Clock;
   /** Writes whatever has changed to storage. */
   checkpoint(): Promise<void>;

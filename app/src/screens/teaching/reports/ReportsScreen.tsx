@@ -42,13 +42,11 @@ export function ReportsScreen() {
             label: student.name,
             hint: formatPhone(student.parentPhone),
           }))
-        : [...batches.values()]
-            .sort(byName)
-            .map((it) => ({
-              value: it.id,
-              label: it.name,
-              hint: it.archived ? t('common:archived') : it.subject,
-            })),
+        : [...batches.values()].sort(byName).map((it) => ({
+            value: it.id,
+            label: it.name,
+            hint: it.archived ? t('common:archived') : it.subject,
+          })),
     [kind, students, batches, t],
   );
 
