@@ -58,6 +58,8 @@ CREATE TABLE "sessions" (
 	"extra" boolean NOT NULL,
 	"status" text NOT NULL,
 	"cancelled_by" text,
+	"marks" json NOT NULL,
+	"updated_at" json NOT NULL,
 	"marked_by" uuid,
 	"sole_save_id" uuid,
 	"present" integer NOT NULL,
@@ -84,6 +86,7 @@ CREATE TABLE "tests" (
 	"title" text NOT NULL,
 	"date" date NOT NULL,
 	"max_marks" integer NOT NULL,
+	"scores" json NOT NULL,
 	CONSTRAINT "tests_pk" PRIMARY KEY("institute_id","id"),
 	CONSTRAINT "tests_max_marks_positive" CHECK ("tests"."max_marks" > 0)
 );
@@ -127,11 +130,6 @@ CREATE TABLE "payment_allocations" (
 	"payment_id" uuid NOT NULL,
 	"due_id" uuid NOT NULL,
 	"amount" numeric(12, 2) NOT NULL,
-	"position" integer NOT NULL,
-	"kind" text NOT NULL,
-	"label" text NOT NULL,
-	"month" text NOT NULL,
-	"remaining" numeric(12, 2) NOT NULL,
 	CONSTRAINT "payment_allocations_pk" PRIMARY KEY("institute_id","payment_id","due_id"),
 	CONSTRAINT "payment_allocations_amount_positive" CHECK ("payment_allocations"."amount" > 0)
 );
@@ -147,6 +145,7 @@ CREATE TABLE "payments" (
 	"reference" text NOT NULL,
 	"receipt_no" text,
 	"brought_forward" boolean NOT NULL,
+	"allocations" json NOT NULL,
 	"balance_after" numeric(12, 2) NOT NULL,
 	"heading" json NOT NULL,
 	"voided" json,
@@ -338,7 +337,8 @@ CREATE TABLE "cursors" (
 CREATE TABLE "institute_versions" (
 	"institute_id" uuid PRIMARY KEY NOT NULL,
 	"version" bigint DEFAULT 0 NOT NULL,
-	"cursor" uuid
+	"cursor" uuid,
+	"table_versions" json DEFAULT '{}'::json NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tombstones" (
@@ -360,8 +360,6 @@ CREATE TABLE "verdicts" (
 );
 --> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "attendance" ADD CONSTRAINT "attendance_session_id_fk" FOREIGN KEY ("institute_id","session_id") REFERENCES "public"."sessions"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "attendance" ADD CONSTRAINT "attendance_student_id_fk" FOREIGN KEY ("institute_id","student_id") REFERENCES "public"."students"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_batch_id_fk" FOREIGN KEY ("institute_id","batch_id") REFERENCES "public"."batches"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scores" ADD CONSTRAINT "scores_test_id_fk" FOREIGN KEY ("institute_id","test_id") REFERENCES "public"."tests"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -395,7 +393,6 @@ ALTER TABLE "cursors" ADD CONSTRAINT "cursors_institute_id_institutes_id_fk" FOR
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "session_tokens_user_id_index" ON "session_tokens" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "attendance_student_id_index" ON "attendance" USING btree ("institute_id","student_id") WHERE "attendance"."student_id" is not null;--> statement-breakpoint
 CREATE INDEX "scores_student_id_index" ON "scores" USING btree ("institute_id","student_id") WHERE "scores"."student_id" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_batch_id_date_index" ON "sessions" USING btree ("institute_id","batch_id","date") WHERE "sessions"."batch_id" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_date_index" ON "sessions" USING btree ("institute_id","date") WHERE "sessions"."date" is not null;--> statement-breakpoint

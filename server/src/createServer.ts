@@ -5,6 +5,7 @@ import type { MailSettings, ServerContext } from './context';
 import { createPool, drizzleOn } from './db/database';
 import { createApp, type HttpOptions } from './http/app';
 import { listen, type Listener } from './http/listen';
+import { createMessageClasses } from './http/messageClasses';
 import { runDueJobs } from './jobs/jobs';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
@@ -50,7 +51,7 @@ export async function createServer(deps: ServerDeps): Promise<TakhtiServer> {
     app,
     context,
     async listen(port, host) {
-      listener = await listen(app, port, host);
+      listener = await listen(app, port, host, createMessageClasses(app));
       return listener.url;
     },
     runDueJobs: () => runDueJobs(context),

@@ -31,12 +31,15 @@ export const among = <Name extends TableName>(table: Name, field: Field<Name> | 
   among: { table, field },
 });
 
-export const combine = (...selections: Selection[]): Selection =>
-  Object.fromEntries(
-    TABLES.map(
-      (name) => [name, selections.flatMap<object>((selection) => selection[name] ?? [])] as const,
-    ).filter(([, clauses]) => clauses.length),
-  );
+export function combine(...selections: Selection[]): Selection {
+  const clausesByTable: Record<string, object[]> = {};
+  for (const selection of selections) {
+    for (const [table, clauses = []] of Object.entries(selection)) {
+      if (clauses.length) (clausesByTable[table] ??= []).push(...clauses);
+    }
+  }
+  return clausesByTable;
+}
 
 type Comparable = string | number;
 type AnyRow = Record<string, unknown> & { id: string };

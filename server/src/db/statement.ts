@@ -25,14 +25,6 @@ export class Statement {
     return `$${this.values.push(value)}::${type}`;
   }
 
-  /**
-   * Binds a value out of the planner's sight. Seeing an institute or a version, it would plan afresh every time,
-   * and badly for an institute that is newer than its statistics.
-   */
-  bindUnseen(value: unknown, type: string): string {
-    return `(select ${this.bind(value, type)})`;
-  }
-
   /** Adds a common table expression and gives its name. */
   step(query: string): string {
     const name = `step${this.steps.length}`;

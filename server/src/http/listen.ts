@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 export interface Listener {
@@ -12,8 +12,13 @@ const IDLE_CHECK_MS = 50;
 // Longer than the minute between a phone's pulls, and than common proxies keep an idle connection.
 const KEEP_ALIVE_MS = 125_000;
 
-export async function listen(app: RequestListener, port: number, host: string): Promise<Listener> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app).listen(port, host);
+export async function listen(
+  app: RequestListener,
+  port: number,
+  host: string,
+  options: ServerOptions = {},
+): Promise<Listener> {
+  const server = createServer({ ...options, keepAliveTimeout: KEEP_ALIVE_MS }, app).listen(port, host);
   await once(server, 'listening');
   const bound = server.address() as AddressInfo;
   return {

@@ -19,14 +19,15 @@ async function membershipOf(db: Database, user: User): Promise<Membership | null
 
 /** Makes an active member row this user's. Whatever cursor they hold from before is reset. */
 export async function bindMember(
-  { db, instituteId, version }: LockedInstitute,
+  { db, instituteId, lock }: LockedInstitute,
   memberId: Id,
   userId: Id,
 ): Promise<void> {
+  const { nextVersion } = await lock;
   try {
     await db
       .update(members)
-      .set({ userId, scopeVersion: version })
+      .set({ userId, scopeVersion: nextVersion })
       .where(and(eq(members.instituteId, instituteId), eq(members.id, memberId)));
   } catch (error) {
     if (databaseErrorOf(error)?.constraint === ONE_INSTITUTE_AT_A_TIME) refuse('alreadyInInstitute');

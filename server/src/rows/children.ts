@@ -1,8 +1,7 @@
 import type { Id, Instant, Row, TableName } from '@takhti/domain';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { mapValues } from 'es-toolkit';
+import { keyBy, mapValues } from 'es-toolkit';
 import { attendance, paymentAllocations, scores } from '../db/schema';
-import { epochMs } from './layout';
 
 /** Who made a change, and when they did. */
 export interface Stamp {
@@ -10,12 +9,12 @@ export interface Stamp {
   at: Instant;
 }
 
-/** A table whose rows the domain nests inside their parent. */
+/**
+ * The normalized form of a JSON column of the parent, written in the same statement. Reads use the JSON
+ * column, because aggregating child rows dominated the cost of pulls and reports.
+ */
 export interface Children<Parent> {
   table: PgTable;
-  parentColumn: string;
-  /** The parent's nested fields, each as an aggregate over its child rows `c`. */
-  fields: Record<string, string>;
   /** By what tells them apart within the parent. */
   rowsOf(parent: Parent, stamp: Stamp): Record<Id, object>;
 }
@@ -23,37 +22,27 @@ export interface Children<Parent> {
 const CHILDREN: { [Name in TableName]?: Children<Row<Name>> } = {
   sessions: {
     table: attendance,
-    parentColumn: 'session_id',
-    fields: {
-      marks: `coalesce(json_object_agg(c.student_id, c.mark), '{}')`,
-      updatedAt: `coalesce(json_object_agg(c.student_id, ${epochMs('c.updated_at')}) filter (where c.chosen), '{}')`,
-    },
     rowsOf: ({ id, marks, updatedAt }, { by, at }) =>
       mapValues(marks, (mark, studentId) => ({
         sessionId: id,
         studentId,
         mark,
-        chosen: studentId in updatedAt,
         markedBy: by,
         updatedAt: updatedAt[studentId] ?? at,
+        chosen: studentId in updatedAt,
       })),
   },
   tests: {
     table: scores,
-    parentColumn: 'test_id',
-    fields: { scores: `coalesce(json_object_agg(c.student_id, trim_scale(c.marks)), '{}')` },
     rowsOf: (test) => mapValues(test.scores, (marks, studentId) => ({ testId: test.id, studentId, marks })),
   },
   payments: {
     table: paymentAllocations,
-    parentColumn: 'payment_id',
-    fields: {
-      allocations: `coalesce(json_agg(json_build_object(
-        'dueId', c.due_id, 'kind', c.kind, 'label', c.label, 'month', c.month,
-        'amount', c.amount::text, 'remaining', c.remaining::text) order by c.position), '[]')`,
-    },
     rowsOf: ({ id, allocations }) =>
-      Object.fromEntries(allocations.map((it, position) => [it.dueId, { paymentId: id, position, ...it }])),
+      keyBy(
+        allocations.map(({ dueId, amount }) => ({ paymentId: id, dueId, amount })),
+        ({ dueId }) => dueId,
+      ),
   },
 };
 

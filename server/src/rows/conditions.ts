@@ -38,10 +38,8 @@ export function conditionSql(
   if ('among' in condition) {
     const values = valuesOf(condition.among);
     if (!values) return 'false';
-    // The first part is tested once, and spares the table a scan when there is nothing to look for.
-    return type.endsWith('[]')
-      ? `${column} && array(${values})`
-      : `exists (${values}) and ${column} in (${values})`;
+    // An array becomes an index condition, whereas `in (subquery)` is planned as a join over the whole institute.
+    return type.endsWith('[]') ? `${column} && array(${values})` : `${column} = any(array(${values}))`;
   }
   if ('fromLeast' in condition) {
     const values = valuesOf(condition.fromLeast);
@@ -50,6 +48,6 @@ export function conditionSql(
   const bound = (operator: string, value: unknown) =>
     value === undefined
       ? `${column} is not null`
-      : `${column} ${operator} ${statement.bindUnseen(definition.mapToDriverValue(value), type)}`;
+      : `${column} ${operator} ${statement.bind(definition.mapToDriverValue(value), type)}`;
   return `${bound('>=', condition.from)} and ${bound('<=', condition.to)}`;
 }

@@ -8,10 +8,10 @@ import {
   type Selection,
   type TableName,
 } from '@takhti/domain';
+import { memoize } from 'es-toolkit';
 import type { Statement } from '../db/statement';
-import { childrenOf } from './children';
 import { conditionSql } from './conditions';
-import { columnOf, layoutOf, rowColumnsOf, tableOf, toDomain } from './layout';
+import { columnOf, layoutOf, rowColumnsOf, tableOf, toDomain, type ColumnLayout } from './layout';
 
 /** A member, or the server itself, which sees all that an owner does. */
 export type Viewer = Membership | { instituteId: Id; id?: undefined; role?: undefined };
@@ -19,6 +19,16 @@ export type Viewer = Membership | { instituteId: Id; id?: undefined; role?: unde
 interface AnyClause {
   top?: { count: number; by: string[]; descending?: true };
 }
+
+const formatSelectList = (columns: ColumnLayout[]) =>
+  columns.map(({ field, name, type }) => `${toDomain(`t.${name}`, type)} as "${field}"`).join(', ');
+
+const getOwnerSelectList = memoize((table: TableName) => formatSelectList(rowColumnsOf(table)));
+
+const getTutorSelectList = memoize((table: TableName) => {
+  const allowedFields: string[] = TUTOR_FIELDS[table] ?? [];
+  return formatSelectList(rowColumnsOf(table).filter(({ field }) => allowedFields.includes(field)));
+});
 
 /** The SQL twin of the domain's `select`. For a tutor it selects from within their allow-list. */
 export class Selector {
@@ -33,14 +43,14 @@ export class Selector {
   ) {}
 
   static for(statement: Statement, viewer: Viewer, selection: Selection): Selector {
-    const institute = statement.bindUnseen(viewer.instituteId, 'uuid');
+    const institute = statement.bind(viewer.instituteId, 'uuid');
     const seesAll = viewer.id === undefined || viewer.role === 'owner';
     const allowed = seesAll ? undefined : new Selector(statement, institute, tutorRows(viewer.id));
     return new Selector(statement, institute, selection, allowed);
   }
 
   takesFrom(table: TableName): boolean {
-    return this.clausesOf(table).length > 0 && (this.allowed?.takesFrom(table) ?? true);
+    return this.getClauses(table).length > 0 && (this.allowed?.takesFrom(table) ?? true);
   }
 
   /** The name of the step that holds a table's selected rows. */
@@ -48,7 +58,7 @@ export class Selector {
     let step = this.steps.get(table);
     if (!step) {
       // Joined by OR, the clauses could not each use an index of their own.
-      const parts = this.clausesOf(table).map((clause) => `(${this.matching(table, clause)})`);
+      const parts = this.getClauses(table).map((clause) => `(${this.matching(table, clause)})`);
       const all = parts.join(' union all ');
       step = this.statement.step(parts.length > 1 ? `select distinct on (id) * from (${all}) t` : all);
       this.steps.set(table, step);
@@ -64,32 +74,22 @@ export class Selector {
     return `select * from ${name} t where ${tests.join(' and ')}${this.limit(table, clause)}`;
   }
 
-  /** A table's selected rows in the domain's shape, as JSON objects with commas between. Null for none. */
+  /** A table's selected rows in the domain's shape, as the text of a JSON array, or null if there are none. */
   json(table: TableName): string {
-    const shown = (field: string) => !this.allowed || TUTOR_FIELDS[table]?.some((it) => it === field);
-    const fields = rowColumnsOf(table)
-      .filter(({ field }) => shown(field))
-      .map(({ field, name, type }) => `${toDomain(`t.${name}`, type)} as "${field}"`);
-    let source = `${this.taken(table)} t`;
-
-    const children = childrenOf(table);
-    const nested = Object.entries(children?.fields ?? {}).filter(([field]) => shown(field));
-    if (children && nested.length) {
-      fields.push('nested.*');
-      source += `, lateral (
-        select ${nested.map(([field, aggregate]) => `${aggregate} as "${field}"`).join(', ')}
-        from ${layoutOf(children.table).name} c
-        where c.institute_id = ${this.institute} and c.${children.parentColumn} = t.id) nested`;
-    }
-    return `(select string_agg(row_to_json(r)::text, ',') from (select ${fields.join(', ')} from ${source}) r)`;
+    const selectList = this.allowed ? getTutorSelectList(table) : getOwnerSelectList(table);
+    return `(select '[' || string_agg(row_to_json(r)::text, ',') || ']' from (select ${selectList} from ${this.taken(table)} t) r)`;
   }
 
-  private clausesOf(table: TableName): AnyClause[] {
-    return this.selection[table] ?? [];
+  /** Omits clauses that link to an unselected table, since they cannot match a row. */
+  private getClauses(table: TableName): AnyClause[] {
+    const canMatch = (condition: Condition) =>
+      !('among' in condition) || this.takesFrom(condition.among.table);
+    const clauses: AnyClause[] = this.selection[table] ?? [];
+    return clauses.filter((clause) => Object.values(clause).every(canMatch));
   }
 
   private testAny(table: TableName): string {
-    const tests = this.clausesOf(table).map((clause) => this.test(table, clause));
+    const tests = this.getClauses(table).map((clause) => this.test(table, clause));
     return `(${tests.join(' or ') || 'false'})`;
   }
 

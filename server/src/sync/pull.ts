@@ -15,15 +15,17 @@ import {
   type TableName,
 } from '@takhti/domain';
 import { without } from 'es-toolkit';
+import type { Pool } from 'pg';
 import type { ServerContext } from '../context';
+import type { TableVersions } from '../db/schema';
 import { runPrepared } from '../db/statement';
 import { isPartlyHidden } from '../rows/layout';
-import { loadLists, type RowLists } from '../rows/load';
+import { loadTables, type TableJson } from '../rows/load';
 import type { Selector } from '../rows/selector';
 import { removedAfter, stillGone } from './tombstones';
 
 export interface Pulled extends Pick<PullReply, 'cursor' | 'reset' | 'removed' | 'waitingMessages'> {
-  lists: RowLists;
+  tableJsons: TableJson[];
 }
 
 /** Read in the same statement as the rows, and so from the same snapshot. */
@@ -32,7 +34,7 @@ interface Position {
   waiting: number | null;
 }
 
-export const nothingNew = (cursor: string): Pulled => ({ cursor, reset: false, lists: [], removed: {} });
+export const nothingNew = (cursor: string): Pulled => ({ cursor, reset: false, tableJsons: [], removed: {} });
 
 const newestCursor = ({ institute }: Selector) =>
   `(select cursor from institute_versions where institute_id = ${institute})`;
@@ -53,9 +55,9 @@ const THE_REST = without(TABLES, ...BULKY.flat());
 async function pullWorkingSet({ pool, clock }: ServerContext, member: Membership): Promise<Pulled> {
   const selection = workingSet(dayOf(clock()));
   const load = (tables: readonly TableName[]) =>
-    loadLists<Position>(pool, member, selection, {
+    loadTables<Position>(pool, member, selection, {
       tables,
-      alongside: (_, selector) => ({
+      selectExtras: (_, selector) => ({
         cursor: newestCursor(selector),
         waiting: tables.includes('messages') ? countWaiting(selector) : 'null',
       }),
@@ -63,45 +65,83 @@ async function pullWorkingSet({ pool, clock }: ServerContext, member: Membership
   const shared = await Promise.all([load(THE_REST), ...BULKY.map(load)]);
   const agree = shared.every(({ extras }) => extras.cursor === shared[0].extras.cursor);
   const parts: typeof shared = agree ? shared : [await load(TABLES)];
-  return { ...at(parts[0].extras), reset: true, lists: parts.flatMap(({ lists }) => lists), removed: {} };
+  return {
+    ...at(parts[0].extras),
+    reset: true,
+    tableJsons: parts.flatMap(({ tableJsons }) => tableJsons),
+    removed: {},
+  };
 }
 
-function changedAfter(since: number, { role }: Membership): Selection {
-  // Told both ends of a range, the planner expects few rows and uses the index.
-  const version = { from: since + 1, to: Number.MAX_SAFE_INTEGER };
-  const changedIn = (table: TableName) =>
+function selectChanges(sinceVersion: number, tables: readonly TableName[], { role }: Membership): Selection {
+  // With both bounds of the range given, the planner estimates few rows and uses the index.
+  const version = { from: sinceVersion + 1, to: Number.MAX_SAFE_INTEGER };
+  const getClause = (table: TableName) =>
     role !== 'owner' && isPartlyHidden(table) ? { version, tutorVersion: version } : { version };
-  return combine(Object.fromEntries(TABLES.map((table) => [table, [changedIn(table)]])), REFERENCED_ROWS);
+  return combine(Object.fromEntries(tables.map((table) => [table, [getClause(table)]])), REFERENCED_ROWS);
 }
 
-async function pullChanges(context: ServerContext, member: Membership, since: number): Promise<Pulled> {
-  type Extras = Position & { scopeVersion: string; removed: RemovedIds | null };
-  const { lists, extras } = await loadLists<Extras>(context.pool, member, changedAfter(since, member), {
-    alongside(statement, selector) {
+interface ChangeSummary extends Position {
+  scopeVersion: string;
+  removed: RemovedIds | null;
+}
+
+const loadChanges = (pool: Pool, member: Membership, sinceVersion: number, tables: readonly TableName[]) =>
+  loadTables<ChangeSummary>(pool, member, selectChanges(sinceVersion, tables, member), {
+    selectExtras(statement, selector) {
       const { institute } = selector;
       const memberId = statement.bind(member.id, 'uuid');
       return {
         cursor: newestCursor(selector),
-        waiting: `case when exists (select from ${selector.taken('messages')}) then ${countWaiting(selector)} end`,
+        waiting: tables.includes('messages')
+          ? `case when exists (select from ${selector.taken('messages')}) then ${countWaiting(selector)} end`
+          : 'null',
         scopeVersion: `(select scope_version from members where institute_id = ${institute} and id = ${memberId})`,
         removed: removedAfter(
           institute,
-          statement.bindUnseen(since, 'bigint'),
+          statement.bind(sinceVersion, 'bigint'),
           member.role !== 'owner' && memberId,
         ),
       };
     },
   });
-  if (since < Number(extras.scopeVersion)) return pullWorkingSet(context, member);
+
+interface CursorLookup {
+  sinceVersion: number;
+  newestCursor: string;
+  tableVersions: TableVersions;
+}
+
+const FIND_CURSOR = `
+  select c.version::float8 as "sinceVersion", v.cursor as "newestCursor", v.table_versions as "tableVersions"
+  from cursors c join institute_versions v using (institute_id)
+  where institute_id = $1 and c.token = $2`;
+
+/** Each subset of tables is a separate prepared statement, so their number is bounded. */
+const MAX_TABLE_SUBSET_SIZE = 4;
+
+async function pullChanges(
+  context: ServerContext,
+  member: Membership,
+  lookup: CursorLookup,
+): Promise<Pulled> {
+  const { sinceVersion, tableVersions } = lookup;
+  const changedTables = TABLES.filter((table) => (tableVersions[table] ?? 0) > sinceVersion);
+  const tables = changedTables.length <= MAX_TABLE_SUBSET_SIZE ? changedTables : TABLES;
+  let changes = await loadChanges(context.pool, member, sinceVersion, tables);
+  // A write that committed after the lookup may have changed a table outside the subset.
+  if (tables !== TABLES && changes.extras.cursor !== lookup.newestCursor)
+    changes = await loadChanges(context.pool, member, sinceVersion, TABLES);
+
+  const { tableJsons, extras } = changes;
+  if (sinceVersion < Number(extras.scopeVersion)) return pullWorkingSet(context, member);
   return {
     ...at(extras),
     reset: false,
-    lists,
-    removed: extras.removed ? stillGone(extras.removed, lists) : {},
+    tableJsons,
+    removed: extras.removed ? stillGone(extras.removed, tableJsons) : {},
   };
 }
-
-const FIND_CURSOR = 'select version from cursors where institute_id = $1 and token = $2';
 
 /** What changed since a cursor. With none, or one that this database never gave out, a whole working set. */
 export async function pull(
@@ -110,8 +150,8 @@ export async function pull(
   cursor: string | undefined,
 ): Promise<Pulled> {
   const token = idField.safeParse(cursor).data;
-  const [known] = token
-    ? await runPrepared<{ version: string }>(context.pool, FIND_CURSOR, [member.instituteId, token])
+  const [lookup] = token
+    ? await runPrepared<CursorLookup>(context.pool, FIND_CURSOR, [member.instituteId, token])
     : [];
-  return known ? pullChanges(context, member, Number(known.version)) : pullWorkingSet(context, member);
+  return lookup ? pullChanges(context, member, lookup) : pullWorkingSet(context, member);
 }

@@ -10,19 +10,18 @@ import { Router, type Response } from 'express';
 import { callerOf, memberOf } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { parse } from '../http/problems';
-import { jsonOf, loadJson } from '../rows/load';
+import { loadTables, serializeRows } from '../rows/load';
 import { nothingNew, pull, type Pulled } from './pull';
 
 export function syncRoutes(context: ServerContext): Router {
-  /** The rows go from PostgreSQL to the socket without being parsed. */
   function sendPulled(
     response: Response,
     member: Membership,
-    { lists, ...pulled }: Pulled,
+    { tableJsons, ...pulled }: Pulled,
     verdicts?: Verdict[],
   ) {
-    const rest = { ...pulled, verdicts, member, serverTime: context.clock(), emailReady: !!context.mail };
-    response.type('json').send(`{"rows":${jsonOf(lists)},${JSON.stringify(rest).slice(1)}`);
+    const fields = { ...pulled, verdicts, member, serverTime: context.clock(), emailReady: !!context.mail };
+    response.type('json').send(serializeRows(tableJsons, fields));
   }
 
   return Router()
@@ -41,7 +40,8 @@ export function syncRoutes(context: ServerContext): Router {
     })
     .get('/history', async (request, response) => {
       const member = memberOf(request);
-      const { json } = await loadJson(context.pool, member, historyRows(parse(historyQuery, request.query)));
-      response.type('json').send(`{"rows":${json}}`);
+      const selection = historyRows(parse(historyQuery, request.query));
+      const { tableJsons } = await loadTables(context.pool, member, selection);
+      response.type('json').send(serializeRows(tableJsons));
     });
 }

@@ -1,5 +1,5 @@
 import type { RemovedIds, TableName } from '@takhti/domain';
-import { jsonOf, parseBook, type RowLists } from '../rows/load';
+import { parseBook, type TableJson } from '../rows/load';
 
 /** SQL for the `RemovedIds` after a version. The arguments are bound values. */
 export function removedAfter(institute: string, since: string, tutor: string | false): string {
@@ -12,8 +12,8 @@ export function removedAfter(institute: string, since: string, tutor: string | f
 }
 
 /** A class has the same id when it is made again, and is then both a changed row and a tombstone. */
-export function stillGone(removed: RemovedIds, changed: RowLists): RemovedIds {
-  const book = parseBook(jsonOf(changed));
+export function stillGone(removed: RemovedIds, changed: TableJson[]): RemovedIds {
+  const book = parseBook(changed);
   return Object.fromEntries(
     Object.entries(removed)
       .map(([table, ids]) => [table, ids.filter((id) => !book[table as TableName].has(id))] as const)

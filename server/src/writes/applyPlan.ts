@@ -8,7 +8,7 @@ import {
   type Verdict,
 } from '@takhti/domain';
 import { verdicts } from '../db/schema';
-import { loadJson, parseBook } from '../rows/load';
+import { loadTables, parseBook } from '../rows/load';
 import type { LockedInstitute } from './lockedInstitute';
 
 export interface Applied {
@@ -39,18 +39,15 @@ export async function applyPlan(
   { keepVerdict }: { keepVerdict: boolean },
 ): Promise<Applied> {
   const { client, instituteId, now } = locked;
-  const { json, extras } = await loadJson<Standing>(
-    client,
-    { instituteId },
-    plan.needs,
-    (statement, { institute }) => ({
+  const { tableJsons, extras } = await loadTables<Standing>(client, { instituteId }, plan.needs, {
+    selectExtras: (statement, { institute }) => ({
       member: `(select json_build_object('userId', user_id) from members
       where institute_id = ${institute} and id = ${statement.bind(actor.memberId, 'uuid')}
         and role = ${statement.bind(actor.role, 'text')} and status = 'active')`,
       earlier: `(select json_build_object('userId', user_id, 'verdict', verdict) from verdicts
       where institute_id = ${institute} and id = ${statement.bind(id, 'uuid')})`,
     }),
-  );
+  });
   const { member, earlier } = extras;
   if (actor.memberId && !member) refuse('noInstitute');
   const userId = member?.userId ?? null;
@@ -62,7 +59,7 @@ export async function applyPlan(
     };
   }
 
-  const outcome = plan.run(parseBook(json));
+  const outcome = plan.run(parseBook(tableJsons));
   const changes = await locked.store(
     outcome.ok ? outcome.changes : {},
     { by: actor.memberId, at },

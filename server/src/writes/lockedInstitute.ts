@@ -10,7 +10,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 import { drizzleOn, type Database } from '../db/database';
-import { cursors, instituteVersions } from '../db/schema';
+import { cursors, instituteVersions, type TableVersions } from '../db/schema';
 import { runPrepared, Statement } from '../db/statement';
 import type { Stamp } from '../rows/children';
 import { loadBook } from '../rows/load';
@@ -22,6 +22,13 @@ const MOVE_SCOPES = `
   update members set scope_version = $2
   where institute_id = $1 and role = 'tutor' and ($3::uuid[] is null or id = any($3))`;
 
+/** The locked row of `institute_versions`. */
+export interface VersionRow {
+  /** The version that this transaction's changes are stamped with. */
+  nextVersion: number;
+  tableVersions: TableVersions;
+}
+
 /** One transaction that holds an institute's lock. */
 export class LockedInstitute {
   /** What it has stored so far. */
@@ -30,8 +37,7 @@ export class LockedInstitute {
   constructor(
     readonly client: PoolClient,
     readonly instituteId: Id,
-    /** The version that its changes take. */
-    readonly version: number,
+    readonly lock: Promise<VersionRow>,
     readonly now: Instant,
   ) {}
 
@@ -49,7 +55,8 @@ export class LockedInstitute {
     stamp: Stamp = { by: null, at: this.now },
     alongside?: (writer: RowWriter, changes: Changes) => void,
   ): Promise<Changes> {
-    const { client, instituteId, version } = this;
+    const { client, instituteId } = this;
+    const { nextVersion: version, tableVersions } = await this.lock;
     const changes = await numberReceipts(client, instituteId, unnumbered);
     const writer = new RowWriter(new Statement(), instituteId, version);
     // With no change the cursor stays as it is, and phones' next pulls stay empty.
@@ -57,7 +64,8 @@ export class LockedInstitute {
       const token = randomUUID();
       writeChanges(writer, changes, stamp);
       writer.insert(cursors, [{ token, createdAt: this.now }]);
-      writer.upsert(instituteVersions, [{ cursor: token }]);
+      for (const [table] of eachTable(changes)) tableVersions[table] = version;
+      writer.upsert(instituteVersions, [{ cursor: token, tableVersions }]);
       this.stored.push(changes);
     }
     alongside?.(writer, changes);

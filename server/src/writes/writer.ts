@@ -17,21 +17,27 @@ import {
   type Verdict,
 } from '@takhti/domain';
 import { randomUUID } from 'node:crypto';
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { databaseErrorOf, DatabaseUnreachable, inTransaction } from '../db/database';
 import { runPrepared } from '../db/statement';
 import type { Viewer } from '../rows/selector';
 import { applyPlan } from './applyPlan';
-import { LockedInstitute } from './lockedInstitute';
+import { LockedInstitute, type VersionRow } from './lockedInstitute';
 import { Turns } from './turns';
 
 type Work<Result> = (locked: LockedInstitute) => Promise<Result>;
 type CommitListener = (instituteId: Id, changes: Changes) => void;
 
-const LOCK = 'select version from institute_versions where institute_id = $1 for no key update';
-const LOCK_NEW = 'insert into institute_versions (institute_id) values ($1) returning version';
+const VERSION_COLUMNS = 'version::float8 + 1 as "nextVersion", table_versions as "tableVersions"';
+const LOCK = `select ${VERSION_COLUMNS} from institute_versions where institute_id = $1 for no key update`;
+const LOCK_NEW = `insert into institute_versions (institute_id) values ($1) returning ${VERSION_COLUMNS}`;
+
+async function acquireLock(client: PoolClient, lockSql: string, instituteId: Id): Promise<VersionRow> {
+  const [versionRow] = await runPrepared<VersionRow>(client, lockSql, [instituteId]);
+  return versionRow ?? refuse('noInstitute');
+}
 
 const FAILED: Plan = { needs: {}, run: () => ({ ok: false, problem: { code: 'commandFailed' } }) };
 
@@ -117,14 +123,18 @@ export class Writer {
     return this.transact(LOCK_NEW, instituteId, work);
   }
 
-  private async transact<Result>(lock: string, instituteId: Id, work: Work<Result>): Promise<Result> {
+  private async transact<Result>(lockSql: string, instituteId: Id, work: Work<Result>): Promise<Result> {
     // Waiting here and not on the lock keeps one busy institute from taking every connection.
     const { result, stored } = await this.turns.take(instituteId, () =>
       inTransaction(this.pool, async (client) => {
-        const [head] = await runPrepared<{ version: string }>(client, lock, [instituteId]);
-        if (!head) refuse('noInstitute');
-        const locked = new LockedInstitute(client, instituteId, Number(head.version) + 1, this.clock());
-        return { result: await work(locked), stored: locked.stored };
+        // A connection runs its queries in order, so those of `work` are pipelined behind the lock.
+        const lock = acquireLock(client, lockSql, instituteId);
+        const locked = new LockedInstitute(client, instituteId, lock, this.clock());
+        const pendingResult = work(locked);
+        await Promise.allSettled([lock, pendingResult]);
+        // A failed lock is the root cause of any error from `work`, so it is thrown first.
+        await lock;
+        return { result: await pendingResult, stored: locked.stored };
       }),
     );
     for (const changes of stored) for (const listener of this.listeners) listener(instituteId, changes);

@@ -1,4 +1,4 @@
-import { CANCEL_CAUSES, MARKS, SESSION_STATUSES, type Tally } from '@takhti/domain';
+import { CANCEL_CAUSES, MARKS, SESSION_STATUSES, type Session, type Tally, type Test } from '@takhti/domain';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -45,6 +45,8 @@ export const sessions = pgTable(
     extra: boolean().notNull(),
     status: text({ enum: SESSION_STATUSES }).notNull(),
     cancelledBy: text({ enum: CANCEL_CAUSES }),
+    marks: json().$type<Session['marks']>().notNull(),
+    updatedAt: json().$type<Session['updatedAt']>().notNull(),
     markedBy: uuid(),
     soleSaveId: uuid(),
     present: integer().notNull(),
@@ -64,6 +66,7 @@ export const sessions = pgTable(
   ],
 );
 
+/** Written with `sessions.marks` in one statement, where per-row foreign key checks would dominate the cost. */
 export const attendance = pgTable(
   'attendance',
   {
@@ -76,13 +79,7 @@ export const attendance = pgTable(
     markedBy: uuid(),
     updatedAt: instant().notNull(),
   },
-  (t) => [
-    keyOf(t, t.sessionId, t.studentId),
-    refers(t, t.sessionId, sessions),
-    refers(t, t.studentId, students),
-    indexOn(t, t.studentId),
-    ...listed(t.mark),
-  ],
+  (t) => [keyOf(t, t.sessionId, t.studentId), ...listed(t.mark)],
 );
 
 export const tallies = pgTable(
@@ -99,6 +96,7 @@ export const tests = pgTable(
     title: text().notNull(),
     date: date().notNull(),
     maxMarks: integer().notNull(),
+    scores: json().$type<Test['scores']>().notNull(),
   },
   (t) => [
     keyOf(t, t.id),

@@ -89,6 +89,7 @@ export const payments = pgTable(
     reference: text().notNull(),
     receiptNo: text(),
     broughtForward: boolean().notNull(),
+    allocations: json().$type<Payment['allocations']>().notNull(),
     balanceAfter: money().notNull(),
     heading: json().$type<Payment['heading']>().notNull(),
     voided: json().$type<Signature>(),
@@ -117,12 +118,6 @@ export const paymentAllocations = pgTable(
     paymentId: uuid().notNull(),
     dueId: uuid().notNull(),
     amount: money().notNull(),
-    // The rest is the receipt's line as it was printed.
-    position: integer().notNull(),
-    kind: text({ enum: DUE_KINDS }).notNull(),
-    label: text().notNull(),
-    month: text().notNull(),
-    remaining: money().notNull(),
   },
   (t) => [
     keyOf(t, t.paymentId, t.dueId),
