@@ -157,13 +157,6 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_numbered_unless_brought_forward" CHECK (("payments"."receipt_no" is null) = "payments"."brought_forward")
 );
 --> statement-breakpoint
-CREATE TABLE "receipt_counters" (
-	"institute_id" uuid NOT NULL,
-	"year" integer NOT NULL,
-	"last_serial" integer NOT NULL,
-	CONSTRAINT "receipt_counters_pk" PRIMARY KEY("institute_id","year")
-);
---> statement-breakpoint
 CREATE TABLE "skips" (
 	"institute_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -338,7 +331,8 @@ CREATE TABLE "institute_versions" (
 	"institute_id" uuid PRIMARY KEY NOT NULL,
 	"version" bigint DEFAULT 0 NOT NULL,
 	"cursor" uuid,
-	"table_versions" json DEFAULT '{}'::json NOT NULL
+	"table_versions" json DEFAULT '{}'::json NOT NULL,
+	"receipt_serials" json DEFAULT '{}'::json NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tombstones" (
@@ -374,7 +368,6 @@ ALTER TABLE "payment_allocations" ADD CONSTRAINT "payment_allocations_payment_id
 ALTER TABLE "payment_allocations" ADD CONSTRAINT "payment_allocations_due_id_fk" FOREIGN KEY ("institute_id","due_id") REFERENCES "public"."fee_dues"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_student_id_fk" FOREIGN KEY ("institute_id","student_id") REFERENCES "public"."students"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "receipt_counters" ADD CONSTRAINT "receipt_counters_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skips" ADD CONSTRAINT "skips_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skips" ADD CONSTRAINT "skips_student_id_fk" FOREIGN KEY ("institute_id","student_id") REFERENCES "public"."students"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skips" ADD CONSTRAINT "skips_batch_id_fk" FOREIGN KEY ("institute_id","batch_id") REFERENCES "public"."batches"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

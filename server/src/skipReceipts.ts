@@ -7,10 +7,12 @@ import { databaseSettings, readSettings } from './settings';
 
 // Last year counts too, for a backup from December or a backdated payment.
 const SKIP = `
-  insert into receipt_counters as counter (institute_id, year, last_serial)
-  select institute_id, year, $1::integer from receipt_counters
-  union select id, year, $1::integer from institutes, generate_series($2::integer - 1, $2) year
-  on conflict (institute_id, year) do update set last_serial = counter.last_serial + excluded.last_serial`;
+  update institute_versions set receipt_serials = (
+    select json_object_agg(year, coalesce((receipt_serials ->> year)::integer, 0) + $1)
+    from (
+      select json_object_keys(receipt_serials) as year
+      union select generate_series($2::integer - 1, $2)::text
+    ) years)`;
 
 /** Run after a restore: parents hold receipts that the backup never saw, and no number may be issued twice. */
 async function skipReceipts(): Promise<void> {

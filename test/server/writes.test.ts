@@ -89,7 +89,10 @@ describe('receipt numbers', () => {
   });
 
   it("counts by the year of the payment's date, and widens past 9999", async () => {
-    await query('insert into receipt_counters values ($1, 2026, 9999)', [owner.member.instituteId]);
+    await query('update institute_versions set receipt_serials = $2 where institute_id = $1', [
+      owner.member.instituteId,
+      { 2026: 9999 },
+    ]);
     const numbers = [];
     for (const date of [TODAY, '2025-12-31', TODAY])
       numbers.push((await pay(owner, payment('1', date))).body.receiptNo);

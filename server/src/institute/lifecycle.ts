@@ -13,15 +13,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import type { ServerContext } from '../context';
-import {
-  cursors,
-  instituteVersions,
-  members,
-  receiptCounters,
-  sessionTokens,
-  tombstones,
-  verdicts,
-} from '../db/schema';
+import { cursors, instituteVersions, members, sessionTokens, tombstones, verdicts } from '../db/schema';
 import { removeQueuedJobs } from '../jobs/jobs';
 import { childrenOf } from '../rows/children';
 import { layoutOf, tableOf } from '../rows/layout';
@@ -53,7 +45,6 @@ export async function createInstitute(
 const DELETION_ORDER = [
   instituteVersions,
   ...TABLES.flatMap((name) => [tableOf(name), childrenOf(name)?.table ?? []].flat()),
-  receiptCounters,
   cursors,
   tombstones,
   verdicts,

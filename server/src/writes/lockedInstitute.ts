@@ -10,7 +10,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 import { drizzleOn, type Database } from '../db/database';
-import { cursors, instituteVersions, type TableVersions } from '../db/schema';
+import { cursors, instituteVersions, type ReceiptSerials, type TableVersions } from '../db/schema';
 import { runPrepared, Statement } from '../db/statement';
 import type { Stamp } from '../rows/children';
 import { loadBook } from '../rows/load';
@@ -27,6 +27,7 @@ export interface VersionRow {
   /** The version that this transaction's changes are stamped with. */
   nextVersion: number;
   tableVersions: TableVersions;
+  receiptSerials: ReceiptSerials;
 }
 
 /** One transaction that holds an institute's lock. */
@@ -56,8 +57,8 @@ export class LockedInstitute {
     alongside?: (writer: RowWriter, changes: Changes) => void,
   ): Promise<Changes> {
     const { client, instituteId } = this;
-    const { nextVersion: version, tableVersions } = await this.lock;
-    const changes = await numberReceipts(client, instituteId, unnumbered);
+    const { nextVersion: version, tableVersions, receiptSerials } = await this.lock;
+    const changes = numberReceipts(unnumbered, receiptSerials);
     const writer = new RowWriter(new Statement(), instituteId, version);
     // With no change the cursor stays as it is, and phones' next pulls stay empty.
     if (eachTable(changes).length) {
@@ -65,7 +66,7 @@ export class LockedInstitute {
       writeChanges(writer, changes, stamp);
       writer.insert(cursors, [{ token, createdAt: this.now }]);
       for (const [table] of eachTable(changes)) tableVersions[table] = version;
-      writer.upsert(instituteVersions, [{ cursor: token, tableVersions }]);
+      writer.upsert(instituteVersions, [{ cursor: token, tableVersions, receiptSerials }]);
       this.stored.push(changes);
     }
     alongside?.(writer, changes);

@@ -30,7 +30,8 @@ import { Turns } from './turns';
 type Work<Result> = (locked: LockedInstitute) => Promise<Result>;
 type CommitListener = (instituteId: Id, changes: Changes) => void;
 
-const VERSION_COLUMNS = 'version::float8 + 1 as "nextVersion", table_versions as "tableVersions"';
+const VERSION_COLUMNS =
+  'version::float8 + 1 as "nextVersion", table_versions as "tableVersions", receipt_serials as "receiptSerials"';
 const LOCK = `select ${VERSION_COLUMNS} from institute_versions where institute_id = $1 for no key update`;
 const LOCK_NEW = `insert into institute_versions (institute_id) values ($1) returning ${VERSION_COLUMNS}`;
 

@@ -12,7 +12,6 @@ import {
   check,
   date,
   foreignKey,
-  integer,
   json,
   pgTable,
   text,
@@ -126,12 +125,6 @@ export const paymentAllocations = pgTable(
     indexOn(t, t.dueId),
     check('payment_allocations_amount_positive', sql`${t.amount} > 0`),
   ],
-);
-
-export const receiptCounters = pgTable(
-  'receipt_counters',
-  { ...ofInstitute(), year: integer().notNull(), lastSerial: integer().notNull() },
-  (t) => [keyOf(t, t.year)],
 );
 
 export const monthTotals = pgTable(

@@ -6,12 +6,16 @@ import { ofInstitute } from './institute';
 /** The institute version at which each table last changed, so that a pull can skip unchanged tables. */
 export type TableVersions = Partial<Record<TableName, number>>;
 
+/** The last receipt serial issued in each year. Unlike a sequence it rolls back, so numbers have no gaps. */
+export type ReceiptSerials = Record<number, number>;
+
 /** Every writer locks its institute's row here, so versions are committed in the order of their numbers. */
 export const instituteVersions = pgTable('institute_versions', {
   instituteId: uuid().primaryKey(),
   version: version().default(0),
   cursor: uuid(),
   tableVersions: json().$type<TableVersions>().notNull().default({}),
+  receiptSerials: json().$type<ReceiptSerials>().notNull().default({}),
 });
 
 /** A phone names a version by its random token, which a restored database will not know. */
