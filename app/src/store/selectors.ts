@@ -8,6 +8,8 @@ import type { State } from './store';
 export const derive = createSelectorCreator({
   memoize: lruMemoize,
   argsMemoize: lruMemoize,
+  // Selectors that merge rows return their input when there is nothing to merge.
+  devModeChecks: { identityFunctionCheck: 'never' },
 }).withTypes<State>();
 
 export const selectMember = (state: State) => state.session.member;

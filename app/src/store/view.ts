@@ -34,9 +34,7 @@ function billed(book: Book, actor: Actor, month: Month): Book {
   return layOver(book, [{ id: deriveId('dues', month), type: 'dues.generate', at, payload: {} }], actor, at);
 }
 
-const selectBilled = derive([selectCache, selectActor, (state) => monthOf(selectToday(state))], billed, {
-  devModeChecks: { identityFunctionCheck: 'never' },
-});
+const selectBilled = derive([selectCache, selectActor, (state) => monthOf(selectToday(state))], billed);
 
 /** A selector for the outbox laid over some rows. After a save it runs the new command alone. */
 function viewOver(selectBase: (state: State) => Book) {

@@ -10,6 +10,8 @@ const HEIGHT = 150;
 const AXIS_WIDTH = 44;
 const LABEL_WIDTH = 64;
 const LABEL_HEIGHT = 18;
+/** How far the last label may extend past the plot, into the card's padding. */
+const MAX_LABEL_OVERFLOW = 14;
 
 export interface PlotProps {
   /** What the chart shows, in words. */
@@ -30,6 +32,8 @@ export function Plot({ label, xLabels, yRange, yLabel, chosen, onChoose, childre
   const scale = scaleOf(width, HEIGHT, xLabels.length, yRange);
   const [low, high] = yRange;
   const ticks = [low, (low + high) / 2, high];
+  const getLabelLeft = (slot: number) =>
+    AXIS_WIDTH + Math.min(scale.x(slot) - LABEL_WIDTH / 2, width + MAX_LABEL_OVERFLOW - LABEL_WIDTH);
   const axisText = {
     variant: 'small',
     color: 'muted',
@@ -86,7 +90,7 @@ export function Plot({ label, xLabels, yRange, yLabel, chosen, onChoose, childre
               key={slot}
               {...axisText}
               align="center"
-              style={[styles.xLabel, { left: AXIS_WIDTH + scale.x(slot) - LABEL_WIDTH / 2 }]}
+              style={[styles.xLabel, { left: getLabelLeft(slot) }]}
             >
               {text}
             </Text>
