@@ -73,7 +73,7 @@ export const classes: typeof en = {
   },
   form: {
     newTitle: 'नया बैच',
-    editTitle: 'बैच बदलें',
+    editTitle: 'बैच में बदलाव',
     name: 'बैच का नाम',
     namePlaceholder: 'जैसे फ़िज़िक्स XI',
     subject: 'विषय',
