@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamily, inkColor, scriptOf, typeScale, typeStyle, useTheme } from '../theme';
@@ -29,8 +29,8 @@ export function Text({ variant = 'body', color, weight, align, grow, struck, sty
       {...rest}
       style={[
         variants[script][variant],
-        { color: inkColor(theme, color ?? ink) },
-        weight && { fontFamily: fontFamily(weight, script) },
+        getColorStyle(inkColor(theme, color ?? ink)),
+        weight && getFontStyle(fontFamily(weight, script)),
         align && { textAlign: align },
         grow && styles.grow,
         struck && styles.struck,
@@ -39,6 +39,10 @@ export function Text({ variant = 'body', color, weight, align, grow, struck, sty
     />
   );
 }
+
+// A registered style is processed once, and an inline style on every render.
+const getColorStyle = memoize((color: string) => StyleSheet.create({ text: { color } }).text);
+const getFontStyle = memoize((family: string) => StyleSheet.create({ text: { fontFamily: family } }).text);
 
 const sheetFor = (script: Script) =>
   StyleSheet.create(mapValues(typeScale, (_, name) => typeStyle(name, script)));

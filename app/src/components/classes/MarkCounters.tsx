@@ -3,8 +3,25 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, Text } from '..';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles, useTheme, type Tone } from '../../theme';
 import { MARK_LOOK } from './markLook';
+
+const CounterLabel = memo(function CounterLabel({
+  mark,
+  tone,
+  large,
+}: {
+  mark: Mark;
+  tone: Tone;
+  large?: boolean;
+}) {
+  const { t } = useTranslation('classes');
+  return (
+    <Text variant={large ? 'capital' : 'small'} color={tone}>
+      {t(`mark.${mark}`)}
+    </Text>
+  );
+});
 
 const Counter = memo(function Counter({
   mark,
@@ -29,9 +46,7 @@ const Counter = memo(function Counter({
       <Text variant={large ? 'title' : 'subheading'} weight="heavy" color={tone}>
         {count}
       </Text>
-      <Text variant={large ? 'capital' : 'small'} color={tone}>
-        {t(`mark.${mark}`)}
-      </Text>
+      <CounterLabel mark={mark} tone={tone} large={large} />
     </View>
   );
 });
