@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   addMoney,
+  among,
   combine,
   dayField,
   defineCommand,
@@ -125,6 +126,8 @@ export const recordPayment = defineCommand({
       { status: OPEN_STATUSES },
       UNBILLED_MONTHS,
     ]),
+    // Selected by due, so that the query's cost does not depend on the length of the message queue.
+    messages: [{ sourceId: among('dues') }],
     payments: [{ id: [id] }],
   }),
   run(draft, form, context) {
