@@ -25,6 +25,4 @@ const formatFor = memoize((language: Language) => ({
     `${formatDay(dayOf(instant), language, 'short')}, ${formatTime(clockTimeOf(instant))}`,
 }));
 
-export type Format = ReturnType<typeof formatFor>;
-
 export const useFormat = () => formatFor(useTranslation().i18n.language as Language);

@@ -21,5 +21,3 @@ export async function send(user: ApiUser, { route }: AccessRow, { query, body, h
   const text = Buffer.isBuffer(reply.body) ? String(reply.body) : JSON.stringify(reply.body);
   return { ...reply, refusal: problem?.code, text };
 }
-
-export type Answer = Awaited<ReturnType<typeof send>>;
