@@ -1,5 +1,6 @@
 import { DAY_MS, EMPTY_BOOK, mergeRows, regularSessionId } from '@takhti/domain';
 import { pruneCursors } from '@takhti/server/sync/prune';
+import { pullChanges } from '@takhti/server/sync/pullChanges';
 import { range } from 'es-toolkit';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { TestServer } from '../support/testServer';
@@ -61,6 +62,19 @@ it('sends a changed row with those that it needs, and counts the queue only when
 
   await assigned.do('message.send', { studentId: ids.sharedStudentId, text: 'Well done' });
   expect((await phone.pull()).waitingMessages).toBe(waiting + 1);
+});
+
+it('includes a changed table that is not among the expected tables', async () => {
+  const owner = await api.owner();
+  const [{ version }] = await api.database.query(
+    'select version from institute_versions where institute_id = $1',
+    [owner.member.instituteId],
+  );
+  await owner.batch();
+
+  const result = await pullChanges(api.server.context, owner.member, Number(version), ['students']);
+
+  expect(result).toMatchObject({ reset: false, tableJsons: [{ table: 'batches' }] });
 });
 
 it('tells each member only of the deletions that they could see', async () => {

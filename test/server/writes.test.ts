@@ -166,7 +166,7 @@ it('serves other institutes while one has more writers waiting than there are co
   let waiting;
   await writer.locked(owner.member.instituteId, async () => {
     waiting = Promise.all(
-      range(20).map(() => writer.command(owner.member, owner.command('payment.record', payment('1')))),
+      range(20).map(() => writer.applyCommand(owner.member, owner.command('payment.record', payment('1')))),
     );
     expect(await neighbour.try('dues.generate', {})).toMatchObject({ ok: true });
     expect(await outstanding()).toBe('2000.00');

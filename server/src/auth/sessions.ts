@@ -12,10 +12,13 @@ export interface Caller extends Account {
   tokenHash: string;
   /** The institute's newest cursor, read here so that a pull with nothing new is a single query. */
   newestCursor: string | null;
+  /** The version that `newestCursor` names, or 0 for a user with no institute. */
+  newestVersion: number;
 }
 
 const FIND_SESSION = `
   select s.hash as "tokenHash", s.last_used_at as "lastUsedAt", v.cursor as "newestCursor",
+    coalesce(v.version, 0)::float8 as "newestVersion",
     json_build_object('id', u.id, 'email', u.email, 'name', u.name) as "user",
     case when m.id is not null
       then json_build_object('id', m.id, 'instituteId', m.institute_id, 'role', m.role) end as member

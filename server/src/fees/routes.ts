@@ -8,7 +8,7 @@ export function feeRoutes({ writer, clock }: ServerContext): Router {
   return Router().post('/payments', async (request, response) => {
     const owner = ownerOf(request);
     const { id, at = clock(), ...payload } = parse(paymentRequest, request.body);
-    const verdict = await writer.command(owner, { id, type: 'payment.record', at, payload });
+    const { verdict } = await writer.applyCommand(owner, { id, type: 'payment.record', at, payload });
     if (!verdict.ok) return sendProblem(response, verdict.problem, 422);
     // With no number, the id was that of some other kind of command.
     if (!verdict.receiptNo) return sendProblem(response, { code: 'idTaken', field: 'id' });

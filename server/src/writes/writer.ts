@@ -14,7 +14,6 @@ import {
   type Membership,
   type Outcome,
   type Plan,
-  type Verdict,
 } from '@takhti/domain';
 import { randomUUID } from 'node:crypto';
 import type { Pool, PoolClient } from 'pg';
@@ -23,7 +22,7 @@ import type { z } from 'zod';
 import { databaseErrorOf, DatabaseUnreachable, inTransaction } from '../db/database';
 import { runPrepared } from '../db/statement';
 import type { Viewer } from '../rows/selector';
-import { applyPlan } from './applyPlan';
+import { applyPlan, type Applied } from './applyPlan';
 import { LockedInstitute, type VersionRow } from './lockedInstitute';
 import { Turns } from './turns';
 
@@ -87,12 +86,12 @@ export class Writer {
   }
 
   /** Applies a phone's command once. A replay gets the same verdict. */
-  async command(member: Membership, command: CommandEnvelope): Promise<Verdict> {
+  async applyCommand(member: Membership, command: CommandEnvelope): Promise<Applied> {
     const actor = actorOf(member);
     const apply = (planAt: (now: Instant) => Plan) =>
-      this.locked(member.instituteId, async (locked) => {
+      this.locked(member.instituteId, (locked) => {
         const context = contextOf(command, actor, locked.now);
-        return (await applyPlan(locked, planAt(locked.now), context, { keepVerdict: true })).verdict;
+        return applyPlan(locked, planAt(locked.now), context, { keepVerdict: true });
       });
     try {
       return await apply((now) => planCommand(command, actor, now));
