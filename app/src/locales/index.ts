@@ -1,5 +1,5 @@
 export type { Language } from '@takhti/domain';
 export { dotted } from './dotted';
 export { i18n, setLanguage } from './i18n';
-export { useFormat, type Format } from './useFormat';
+export { useFormat } from './useFormat';
 export { useProblemText } from './useProblemText';

@@ -16,7 +16,7 @@ export function createAccount({ store, server, outbox, receiptBackup, checkpoint
   }
 
   /** Drops the token and the cache. The outbox stays in storage for the same user's return. */
-  async function forget() {
+  async function clearSession() {
     store.dispatch(signedOut({ byServer: false }));
     await checkpoint();
   }
@@ -27,13 +27,13 @@ export function createAccount({ store, server, outbox, receiptBackup, checkpoint
     await request();
     if (member) store.dispatch(drafts.actions.abandoned(member.id));
     await attempt(() => outbox.remove(items));
-    await forget();
+    await clearSession();
   }
 
   const refresh = () => attempt(() => learn(server.account));
 
   return {
-    forget,
+    clearSession,
 
     /** Handles a 401: clears the token and the cache, and backs up the cached receipts. */
     async expireSession() {
@@ -59,7 +59,7 @@ export function createAccount({ store, server, outbox, receiptBackup, checkpoint
     /** Works offline too. The server then ends the session once it has long been unused. */
     signOut: () =>
       attempt(async () => {
-        await Promise.all([attempt(server.signOut), forget()]);
+        await Promise.all([attempt(server.signOut), clearSession()]);
       }),
 
     async createInstitute(form: NewInstitute) {

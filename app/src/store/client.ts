@@ -39,10 +39,10 @@ export async function openClient(ports: Ports) {
     },
   });
   const parts: Parts = { store, server: endpointsOf(api), outbox, receiptBackup, clock, checkpoint };
-  const { forget, expireSession, ...account } = createAccount(parts);
+  const { clearSession, expireSession, ...account } = createAccount(parts);
   const engine = createEngine(parts);
 
-  if (store.getState().session.token && (await isNewInstall(ports))) await forget();
+  if (store.getState().session.token && (await isNewInstall(ports))) await clearSession();
   await outbox.load();
   await receiptBackup.pruneBackups();
   clock.tick();

@@ -65,7 +65,7 @@ export const rowColumnsOf = memoize((table: TableName): ColumnLayout[] =>
   layoutOf(tableOf(table)).columns.filter(({ field }) => !SERVER_FIELDS.includes(field)),
 );
 
-export const epochMs = (timestamp: string): string => `(date_part('epoch', ${timestamp}) * 1000)::bigint`;
+const epochMs = (timestamp: string): string => `(date_part('epoch', ${timestamp}) * 1000)::bigint`;
 
 /** A stored value as the domain writes it. */
 export function toDomain(value: string, type: string): string {

@@ -29,7 +29,7 @@ export async function loadTables<Extras extends object = object>(
   const row = await statement.run<Record<string, unknown>>(connection, {
     // PostgreSQL refuses a bound value that nothing uses, as in a selection of no tables.
     instituteId: selector.institute,
-    ...Object.fromEntries(selectedTables.map((table) => [table, selector.json(table)])),
+    ...Object.fromEntries(selectedTables.map((table) => [table, selector.selectJson(table)])),
     ...selectExtras?.(statement, selector),
   });
   const tableJsons = selectedTables

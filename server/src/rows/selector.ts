@@ -75,7 +75,7 @@ export class Selector {
   }
 
   /** A table's selected rows in the domain's shape, as the text of a JSON array, or null if there are none. */
-  json(table: TableName): string {
+  selectJson(table: TableName): string {
     const selectList = this.allowed ? getTutorSelectList(table) : getOwnerSelectList(table);
     return `(select '[' || string_agg(row_to_json(r)::text, ',') || ']' from (select ${selectList} from ${this.taken(table)} t) r)`;
   }

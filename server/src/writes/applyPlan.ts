@@ -17,9 +17,9 @@ export interface Applied {
   changes: Changes;
 }
 
-interface Standing {
+interface Preconditions {
   member: { userId: Id | null } | null;
-  earlier: { userId: Id | null; verdict: Verdict } | null;
+  previousRun: { userId: Id | null; verdict: Verdict } | null;
 }
 
 function verdictOf(id: Id, outcome: Outcome, stored: Changes): Verdict {
@@ -39,22 +39,22 @@ export async function applyPlan(
   { keepVerdict }: { keepVerdict: boolean },
 ): Promise<Applied> {
   const { client, instituteId, now } = locked;
-  const { tableJsons, extras } = await loadTables<Standing>(client, { instituteId }, plan.needs, {
+  const { tableJsons, extras } = await loadTables<Preconditions>(client, { instituteId }, plan.needs, {
     selectExtras: (statement, { institute }) => ({
       member: `(select json_build_object('userId', user_id) from members
       where institute_id = ${institute} and id = ${statement.bind(actor.memberId, 'uuid')}
         and role = ${statement.bind(actor.role, 'text')} and status = 'active')`,
-      earlier: `(select json_build_object('userId', user_id, 'verdict', verdict) from verdicts
+      previousRun: `(select json_build_object('userId', user_id, 'verdict', verdict) from verdicts
       where institute_id = ${institute} and id = ${statement.bind(id, 'uuid')})`,
     }),
   });
-  const { member, earlier } = extras;
+  const { member, previousRun } = extras;
   if (actor.memberId && !member) refuse('noInstitute');
   const userId = member?.userId ?? null;
-  if (earlier) {
-    const theirs = earlier.userId === userId;
+  if (previousRun) {
+    const isSameUser = previousRun.userId === userId;
     return {
-      verdict: theirs ? earlier.verdict : { id, ok: false, problem: { code: 'idTaken' } },
+      verdict: isSameUser ? previousRun.verdict : { id, ok: false, problem: { code: 'idTaken' } },
       changes: {},
     };
   }

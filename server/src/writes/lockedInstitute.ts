@@ -50,11 +50,11 @@ export class LockedInstitute {
     return loadBook(this.client, { instituteId: this.instituteId }, selection);
   }
 
-  /** Gives the changes as stored, with their receipt numbers. `alongside` adds to the same statement. */
+  /** Returns the changes with their receipt numbers. `addWrites` appends writes to the same statement. */
   async store(
     unnumbered: Changes,
     stamp: Stamp = { by: null, at: this.now },
-    alongside?: (writer: RowWriter, changes: Changes) => void,
+    addWrites?: (writer: RowWriter, changes: Changes) => void,
   ): Promise<Changes> {
     const { client, instituteId } = this;
     const { nextVersion: version, tableVersions, receiptSerials } = await this.lock;
@@ -69,7 +69,7 @@ export class LockedInstitute {
       writer.upsert(instituteVersions, [{ cursor: token, tableVersions, receiptSerials }]);
       this.stored.push(changes);
     }
-    alongside?.(writer, changes);
+    addWrites?.(writer, changes);
     await writer.statement.run(client, {});
 
     const tutorIds = tutorsWithNewScope(changes);

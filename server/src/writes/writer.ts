@@ -115,15 +115,15 @@ export class Writer {
 
   /** `work` must use only the connection that it is given, and wait on nothing slow such as SMTP. */
   locked<Result>(instituteId: Id, work: Work<Result>): Promise<Result> {
-    return this.transact(LOCK, instituteId, work);
+    return this.runLocked(LOCK, instituteId, work);
   }
 
   /** The same for an institute that `work` is about to store. */
   lockedNew<Result>(instituteId: Id, work: Work<Result>): Promise<Result> {
-    return this.transact(LOCK_NEW, instituteId, work);
+    return this.runLocked(LOCK_NEW, instituteId, work);
   }
 
-  private async transact<Result>(lockSql: string, instituteId: Id, work: Work<Result>): Promise<Result> {
+  private async runLocked<Result>(lockSql: string, instituteId: Id, work: Work<Result>): Promise<Result> {
     // Waiting here and not on the lock keeps one busy institute from taking every connection.
     const { result, stored } = await this.turns.take(instituteId, () =>
       inTransaction(this.pool, async (client) => {
