@@ -214,6 +214,18 @@ test("a tutor sees their own students and their own batch's marks, and no fee", 
   await expect(screen).not.toContainText('Zoya');
 });
 
+test('an archived student has no Message action', async ({ page, app, owner }) => {
+  const [studentId] = await owner.students(['Tara'], [await owner.batch()]);
+  await app.open(owner, `students/${studentId}`);
+  await expect(button(page, 'Send message')).toBeVisible();
+
+  await button(page, 'Archive student').click();
+  await button(page, 'Archive').click();
+
+  await expect(button(page, 'Restore')).toBeVisible();
+  await expect(button(page, 'Send message')).toBeHidden();
+});
+
 test('an archived student keeps what they owe, and is restored without the gap', async ({
   page,
   app,

@@ -18,7 +18,7 @@ export function StudentActions({ student }: { student: Student }) {
           label: t('detail.actions.call'),
           onPress: () => call(student.parentPhone),
         },
-        {
+        !student.archived && {
           icon: 'chatbubble-ellipses',
           tone: 'primary',
           label: t('detail.actions.message'),
