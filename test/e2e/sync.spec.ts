@@ -53,6 +53,20 @@ test('a 401 signs out, and the work goes when its user is back', async ({ page, 
   await expect.poll(() => sql('select absent from sessions')).toEqual([{ absent: 1 }]);
 });
 
+test('a phone stores no receipt after its institute is deleted elsewhere', async ({ page, app, owner }) => {
+  const { meera } = await physics(owner);
+  await owner.payment(meera, 500);
+  const dumpStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await app.open(owner);
+  await expect.poll(dumpStorage).toContain('R-2026-0001');
+
+  await owner.ok('DELETE', '/institute', { name: 'Sunrise Classes' });
+  await page.reload();
+
+  await expect(shown(page, 'You were signed out')).toBeVisible();
+  await expect.poll(dumpStorage).not.toContain('R-2026-0001');
+});
+
 test('a refused sheet waits under Needs attention until it is sent again or dismissed', async ({
   page,
   app,

@@ -134,6 +134,16 @@ describe('deleting an account', () => {
     expect(await api.database.tablesHolding('sole@example.com')).toEqual([]);
   });
 
+  it("gives the user's other sessions the deletion as the reason for their 401", async () => {
+    const firstSession = await api.signIn('two.phones@example.com');
+    const secondSession = await api.signIn('two.phones@example.com');
+    await firstSession.ok('DELETE', '/account');
+    expect(await refusalOf(secondSession, 'GET', '/account')).toEqual({
+      code: 'signedOut',
+      values: { reason: 'deleted' },
+    });
+  });
+
   it("keeps a tutor's marks, and their name and address nowhere", async () => {
     const [former, owner] = [await api.owner(), await api.owner()];
     await (await api.join(former, [], 'tutor', 'meenakshi@example.com')).ok('POST', '/institute/leave');

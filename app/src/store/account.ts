@@ -1,4 +1,4 @@
-import { refuse, type Account } from '@takhti/domain';
+import { refuse, type Account, type Problem } from '@takhti/domain';
 import { attempt, type NewInstitute } from '../api';
 import { accountLearnt, signedOut } from './actions';
 import type { Parts } from './parts';
@@ -35,10 +35,11 @@ export function createAccount({ store, server, outbox, receiptBackup, checkpoint
   return {
     clearSession,
 
-    /** Handles a 401: clears the token and the cache, and backs up the cached receipts. */
-    async expireSession() {
+    /** Handles a 401: clears the token and the cache, and backs up the cached receipts unless the cause is a deletion. */
+    async expireSession({ values }: Problem) {
       const signedInState = store.getState();
       store.dispatch(signedOut({ byServer: true }));
+      if (values?.reason === 'deleted') return checkpoint();
       const isBackedUp = await receiptBackup.writeBackup(signedInState);
       await checkpoint();
       // If storage was full, clearing the cache has freed space for a retry.

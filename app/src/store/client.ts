@@ -32,10 +32,10 @@ export async function openClient(ports: Ports) {
     baseURL: ports.apiUrl,
     adapter: ports.adapter,
     token: () => store.getState().session.token,
-    async onProblem({ code }, token) {
+    async onProblem(problem, token) {
       if (!token || token !== store.getState().session.token) return;
-      if (code === 'signedOut') await expireSession();
-      if (code === 'noInstitute') await account.refresh();
+      if (problem.code === 'signedOut') await expireSession(problem);
+      if (problem.code === 'noInstitute') await account.refresh();
     },
   });
   const parts: Parts = { store, server: endpointsOf(api), outbox, receiptBackup, clock, checkpoint };

@@ -4,6 +4,7 @@ import type { ServerContext } from '../context';
 import { members, users } from '../db/schema';
 import { changesOf } from '../http/problems';
 import type { Identity } from './identity';
+import { revokeSessions } from './sessions';
 
 export async function userFor({ db, clock }: ServerContext, identity: Identity): Promise<Account['user']> {
   const [user] = await db
@@ -31,5 +32,6 @@ export async function deleteAccount({ db, writer }: ServerContext, { user, membe
   if (member) changesOf(await writer.rule(member, leaveInstitute, {}));
   for (const { id, instituteId } of await db.select().from(members).where(eq(members.userId, user.id)))
     await writer.rule({ instituteId }, forgetMember, id);
+  await revokeSessions(db, [user.id]);
   await db.delete(users).where(eq(users.id, user.id));
 }

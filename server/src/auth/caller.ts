@@ -1,15 +1,18 @@
 import { refuse, type Membership } from '@takhti/domain';
 import type { Request, RequestHandler } from 'express';
 import type { ServerContext } from '../context';
-import { resumeSession, type Caller } from './sessions';
+import { isRevoked, resumeSession, type Caller } from './sessions';
 
 const callers = new WeakMap<Request, Caller>();
+
+const readBearerToken = (request: Request) =>
+  /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 /** Reads the user, role and institute afresh on every request, from the bearer token alone. */
 export const identifyCaller =
   (context: ServerContext): RequestHandler =>
   async (request, _response, next) => {
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = readBearerToken(request);
     const caller = token && (await resumeSession(context, token));
     if (caller) callers.set(request, caller);
     next();
@@ -31,7 +34,11 @@ export function ownerOf(request: Request): Membership {
   return member.role === 'owner' ? member : refuse('ownersOnly');
 }
 
-export const requireCaller: RequestHandler = (request, _response, next) => {
-  callerOf(request);
-  next();
-};
+export const requireCaller =
+  (context: ServerContext): RequestHandler =>
+  async (request, _response, next) => {
+    if (findCaller(request)) return next();
+    const token = readBearerToken(request);
+    if (token && (await isRevoked(context, token))) refuse('signedOut', undefined, { reason: 'deleted' });
+    refuse('signedOut');
+  };

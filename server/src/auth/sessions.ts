@@ -1,8 +1,9 @@
 import { DAY_MS, type Account, type Id } from '@takhti/domain';
-import { eq, lte } from 'drizzle-orm';
+import { eq, inArray, lte, type SQLWrapper } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import type { ServerContext } from '../context';
-import { sessionTokens } from '../db/schema';
+import type { Database } from '../db/database';
+import { revokedTokens, sessionTokens } from '../db/schema';
 import { runPrepared } from '../db/statement';
 
 /** Longer than a summer break. */
@@ -55,6 +56,22 @@ export async function resumeSession(
 
 export async function endSession({ db }: ServerContext, { tokenHash }: Caller): Promise<void> {
   await db.delete(sessionTokens).where(eq(sessionTokens.hash, tokenHash));
+}
+
+/** Ends every session of `userIds`, and records the token hashes for `isRevoked`. */
+export async function revokeSessions(db: Database, userIds: Id[] | SQLWrapper): Promise<void> {
+  const isTheirSession = inArray(sessionTokens.userId, userIds);
+  await db
+    .insert(revokedTokens)
+    .select(db.select({ hash: sessionTokens.hash }).from(sessionTokens).where(isTheirSession))
+    .onConflictDoNothing();
+  await db.delete(sessionTokens).where(isTheirSession);
+}
+
+const FIND_REVOKED_TOKEN = 'select from revoked_tokens where hash = $1';
+
+export async function isRevoked({ pool }: ServerContext, token: string): Promise<boolean> {
+  return (await runPrepared(pool, FIND_REVOKED_TOKEN, [hashOf(token)])).length > 0;
 }
 
 export async function pruneSessions({ db, clock }: ServerContext): Promise<void> {

@@ -66,7 +66,7 @@ export function createApp(context: ServerContext, options: HttpOptions): Express
   app.use(signInRoutes(context, verifyToken));
 
   // From here on a caller is signed in, before any body is read.
-  app.use(requireCaller, transferRoutes(context), jsonBody(LIMITS.pushBytes));
+  app.use(requireCaller(context), transferRoutes(context), jsonBody(LIMITS.pushBytes));
   app.use(syncRoutes(context), feeRoutes(context), reportRoutes(context));
   app.use(accountRoutes(context), instituteRoutes(context));
 

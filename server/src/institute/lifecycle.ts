@@ -9,11 +9,12 @@ import {
   type Membership,
   type newInstituteForm,
 } from '@takhti/domain';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
+import { revokeSessions } from '../auth/sessions';
 import type { ServerContext } from '../context';
-import { cursors, instituteVersions, members, sessionTokens, tombstones, verdicts } from '../db/schema';
+import { cursors, instituteVersions, members, tombstones, verdicts } from '../db/schema';
 import { removeQueuedJobs } from '../jobs/jobs';
 import { childrenOf } from '../rows/children';
 import { layoutOf, tableOf } from '../rows/layout';
@@ -65,7 +66,7 @@ export async function deleteInstitute(
       .select({ userId: members.userId })
       .from(members)
       .where(and(eq(members.instituteId, instituteId), eq(members.status, 'active')));
-    await db.delete(sessionTokens).where(inArray(sessionTokens.userId, staff));
+    await revokeSessions(db, staff);
     for (const { name, instituteColumn } of DELETION_ORDER.map((table) => layoutOf(table)))
       await client.query(`delete from ${name} where ${instituteColumn} = $1`, [instituteId]);
     await removeQueuedJobs(client, instituteId);

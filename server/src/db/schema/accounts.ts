@@ -26,3 +26,6 @@ export const sessionTokens = pgTable(
   },
   (t) => [index('session_tokens_user_id_index').on(t.userId)],
 );
+
+/** Hashes of tokens revoked by deleting an institute or account, as distinct from tokens lost in a restore. */
+export const revokedTokens = pgTable('revoked_tokens', { hash: text().primaryKey() });
