@@ -15,6 +15,7 @@ import {
 } from '@takhti/domain';
 import { percentText } from '../components/reports/percent';
 import { reportWords } from '../components/reports/reportWords';
+import { dotted } from '../locales';
 import { html, type Html } from './html';
 import { letterhead, type Page } from './page';
 import { scoreTrend } from './scoreTrend';
@@ -135,7 +136,7 @@ function article(report: StudentReport, remark: string, institute: Institute): H
     <div class="spread">
       <div>
         <h2>${student.name}</h2>
-        <p class="muted">${about.filter(Boolean).join(' · ')}</p>
+        <p class="muted">${dotted(...about)}</p>
       </div>
       <p class="figure"><span class="capital">${t('progressReport')}</span><br />${period(report)}</p>
     </div>

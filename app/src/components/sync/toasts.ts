@@ -1,9 +1,9 @@
-import { compact, differenceBy, noop } from 'es-toolkit';
+import { differenceBy, noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '..';
 import { useAttention, useServices } from '../../hooks';
-import { useProblemText } from '../../locales';
+import { dotted, useProblemText } from '../../locales';
 import { idOf, type AttentionItem } from '../../store';
 import { useItemWords } from './useItemWords';
 
@@ -18,7 +18,7 @@ export function useRefusalToasts() {
 
   const announce = useEffectEvent((item: AttentionItem) => {
     const { title, amount, about } = wordsFor(item);
-    const what = compact([title, amount, about]).join(' · ');
+    const what = dotted(title, amount, about);
     toast.error(t('attention.notSaved', { what }), { message: problemText(item.problem) });
   });
 

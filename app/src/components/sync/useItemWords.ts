@@ -1,7 +1,7 @@
 import { toMoney, type Command, type Id } from '@takhti/domain';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../locales';
+import { dotted, useFormat } from '../../locales';
 import type { OutboxItem } from '../../store';
 
 const NAMES_SHOWN = 3;
@@ -49,7 +49,7 @@ export function useItemWords() {
     const about = named.length ? named : Object.values(names).slice(0, NAMES_SHOWN);
     return {
       title: t(`work.${command.type}`, { defaultValue: t('attention.change') }),
-      about: compact([name ?? title ?? label, ...about, date && format.day(date)]).join(' · '),
+      about: dotted(name ?? title ?? label, ...about, date && format.day(date)),
       amount: amount && format.money(toMoney(amount)),
       entries: entriesOf(command, (id) => names[id] ?? t('attention.someone')).join(' · '),
     };

@@ -1,11 +1,11 @@
 import { attendancePercent, attendedOf, heldOf, type Analytics } from '@takhti/domain';
 import { sortBy } from 'es-toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Stack, Text } from '../../../components';
+import { Card, EmptyState, Stack, Text } from '../../../components';
 import { ChartCard } from '../../../components/charts/ChartCard';
 import { AttendanceBar } from '../../../components/reports/AttendanceBar';
 import { percentText } from '../../../components/reports/percent';
+import { TruncatedList } from '../../../components/reports/TruncatedList';
 import { useFormat } from '../../../locales';
 
 export function AttendanceTrend({ weeks }: Pick<Analytics, 'weeks'>) {
@@ -51,11 +51,10 @@ export function AttendanceTrend({ weeks }: Pick<Analytics, 'weeks'>) {
   );
 }
 
-const BATCHES_SHOWN = 8;
+const INITIAL_BATCH_COUNT = 8;
 
 export function AttendanceByBatch({ batches }: Pick<Analytics, 'batches'>) {
-  const { t } = useTranslation(['reports', 'common']);
-  const [shown, setShown] = useState(BATCHES_SHOWN);
+  const { t } = useTranslation('reports');
   if (!batches.length) return null;
   return (
     <Card stripe="violet" stripeSide="top" role="group" aria-label={t('analytics.byBatch')}>
@@ -65,14 +64,11 @@ export function AttendanceByBatch({ batches }: Pick<Analytics, 'batches'>) {
         </Text>
         <Text variant="caption">{t('analytics.lowestFirst')}</Text>
       </Stack>
-      {sortBy(batches, [attendancePercent])
-        .slice(0, shown)
-        .map((batch) => (
+      <TruncatedList initialCount={INITIAL_BATCH_COUNT}>
+        {sortBy(batches, [attendancePercent]).map((batch) => (
           <AttendanceBar key={batch.id} name={batch.name} counts={batch} />
         ))}
-      {batches.length > shown && (
-        <Button small variant="ghost" label={t('common:seeAll')} onPress={() => setShown(Infinity)} />
-      )}
+      </TruncatedList>
     </Card>
   );
 }

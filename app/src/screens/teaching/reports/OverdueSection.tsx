@@ -1,9 +1,9 @@
 import type { OverdueStudent } from '@takhti/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, ListRow, Notice, Row, SectionHeading, Stack, Text } from '../../../components';
 import { useRemind } from '../../../components/messages/useRemind';
 import { CallButton } from '../../../components/reports/CallButton';
+import { TruncatedList } from '../../../components/reports/TruncatedList';
 import { dotted, useFormat } from '../../../locales';
 import { useStack } from '../../../navigation';
 
@@ -53,20 +53,18 @@ function OverdueRow({ student }: { student: OverdueStudent }) {
   );
 }
 
-const SHOWN = 5;
+const INITIAL_STUDENT_COUNT = 5;
 
 export function OverdueSection({ overdue }: { overdue: OverdueStudent[] }) {
-  const { t } = useTranslation(['reports', 'common']);
-  const [shown, setShown] = useState(SHOWN);
+  const { t } = useTranslation('reports');
   return (
     <Stack role="group" aria-label={t('overdue.title')}>
       <SectionHeading title={t('overdue.title')} tone="danger" />
-      {overdue.slice(0, shown).map((student) => (
-        <OverdueRow key={student.id} student={student} />
-      ))}
-      {overdue.length > shown && (
-        <Button small variant="ghost" label={t('common:seeAll')} onPress={() => setShown(Infinity)} />
-      )}
+      <TruncatedList initialCount={INITIAL_STUDENT_COUNT}>
+        {overdue.map((student) => (
+          <OverdueRow key={student.id} student={student} />
+        ))}
+      </TruncatedList>
       {!overdue.length && <Notice tone="success" message={t('overdue.none')} />}
     </Stack>
   );
