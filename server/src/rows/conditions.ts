@@ -18,12 +18,12 @@ function oneOf(
     : `t.${name} = any(${statement.bind(values, `${type}[]`)})`;
 }
 
-/** A test of the row `t`. `valuesOf` gives the query for a link, or null if its table is not selected. */
+/** A test of the row `t`. `valuesOf` returns the subquery for a link. */
 export function conditionSql(
   statement: Statement,
   layout: ColumnLayout,
   condition: Condition,
-  valuesOf: (link: Link) => string | null,
+  valuesOf: (link: Link) => string,
 ): string {
   const { name, type, definition } = layout;
   const column = `t.${name}`;
@@ -37,14 +37,11 @@ export function conditionSql(
   }
   if ('among' in condition) {
     const values = valuesOf(condition.among);
-    if (!values) return 'false';
     // An array becomes an index condition, whereas `in (subquery)` is planned as a join over the whole institute.
     return type.endsWith('[]') ? `${column} && array(${values})` : `${column} = any(array(${values}))`;
   }
-  if ('fromLeast' in condition) {
-    const values = valuesOf(condition.fromLeast);
-    return values ? `${column} >= (select min(value) from (${values}) linked)` : 'false';
-  }
+  if ('fromLeast' in condition)
+    return `${column} >= (select min(value) from (${valuesOf(condition.fromLeast)}) linked)`;
   const bound = (operator: string, value: unknown) =>
     value === undefined
       ? `${column} is not null`

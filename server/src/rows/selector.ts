@@ -82,10 +82,14 @@ export class Selector {
 
   /** Omits clauses that link to an unselected table, since they cannot match a row. */
   private getClauses(table: TableName): AnyClause[] {
-    const canMatch = (condition: Condition) =>
-      !('among' in condition) || this.takesFrom(condition.among.table);
     const clauses: AnyClause[] = this.selection[table] ?? [];
-    return clauses.filter((clause) => Object.values(clause).every(canMatch));
+    return clauses.filter((clause) => Object.values(clause).every((condition) => this.canMatch(condition)));
+  }
+
+  private canMatch(condition: Condition): boolean {
+    if ('among' in condition) return this.takesFrom(condition.among.table);
+    if ('fromLeast' in condition) return this.takesFrom(condition.fromLeast.table);
+    return true;
   }
 
   private testAny(table: TableName): string {
@@ -100,8 +104,7 @@ export class Selector {
     return tests.join(' and ') || 'true';
   }
 
-  private valuesOf({ table, field }: Link): string | null {
-    if (!this.takesFrom(table)) return null;
+  private valuesOf({ table, field }: Link): string {
     const { name, type } = columnOf(table, field);
     return `select ${type.endsWith('[]') ? `unnest(${name})` : name} as value from ${this.taken(table)}`;
   }
