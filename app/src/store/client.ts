@@ -43,8 +43,7 @@ export async function openClient(ports: Ports) {
   const engine = createEngine(parts);
 
   if (store.getState().session.token && (await isNewInstall(ports))) await clearSession();
-  await outbox.load();
-  await receiptBackup.pruneBackups();
+  await Promise.all([outbox.load(), receiptBackup.pruneBackups()]);
   clock.tick();
 
   return {
