@@ -7,17 +7,17 @@ export function ListCell({ index, ...cell }: ViewProps & { index: number }) {
   return <View {...cell} {...{ dataSet: { listRow: index } }} />;
 }
 
-function putInOrder(list: Element) {
+function sortCells(list: Element) {
   const cells = [...list.querySelectorAll<HTMLElement>(`:scope > ${CELL}`)];
   const ordered = sortBy(cells, [(cell) => Number(cell.dataset.listRow)]);
-  if (ordered.every((cell, place) => cell === cells[place])) return;
+  if (ordered.every((cell, index) => cell === cells[index])) return;
   // A cell that is moved loses the focus, so the others are placed around that one.
-  const fixed = Math.max(
+  const anchorIndex = Math.max(
     0,
     ordered.findIndex((cell) => cell.contains(document.activeElement)),
   );
-  ordered[fixed]?.before(...ordered.slice(0, fixed));
-  ordered[fixed]?.after(...ordered.slice(fixed + 1));
+  ordered[anchorIndex]?.before(...ordered.slice(0, anchorIndex));
+  ordered[anchorIndex]?.after(...ordered.slice(anchorIndex + 1));
 }
 
 // Recycled rows stand in the page in any order, and Tab follows the page.
@@ -25,9 +25,7 @@ document.addEventListener(
   'keydown',
   ({ key }) => {
     if (key !== 'Tab') return;
-    uniq([...document.querySelectorAll(CELL)].flatMap((cell) => cell.parentElement ?? [])).forEach(
-      putInOrder,
-    );
+    uniq([...document.querySelectorAll(CELL)].flatMap((cell) => cell.parentElement ?? [])).forEach(sortCells);
   },
   { capture: true },
 );
